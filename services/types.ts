@@ -44,16 +44,10 @@ export interface SubscriptionOffer {
 }
 
 export type PurchaseResult =
-  | { type: 'purchased'; receipt: string }
-  | { type: 'cancelled' }
-  | { type: 'failed' }
-  | { type: 'unavailable' };
+  { type: 'purchased'; receipt: string } | { type: 'cancelled' } | { type: 'failed' } | { type: 'unavailable' };
 
 export type RestoreResult =
-  | { type: 'restored'; receipt: string }
-  | { type: 'notFound' }
-  | { type: 'failed' }
-  | { type: 'unavailable' };
+  { type: 'restored'; receipt: string } | { type: 'notFound' } | { type: 'failed' } | { type: 'unavailable' };
 
 export interface Billing {
   /** Resolves to null when no subscription can be sold on this device. */
@@ -102,7 +96,8 @@ export interface Coordinates {
   lng: number;
 }
 
-export type LocationResult = { type: 'located'; coordinates: Coordinates } | { type: 'denied' } | { type: 'unavailable' };
+export type LocationResult =
+  { type: 'located'; coordinates: Coordinates } | { type: 'denied' } | { type: 'unavailable' };
 
 export interface LocationProvider {
   /** Shows the permission prompt only when `canPrompt` is true. */

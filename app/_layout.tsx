@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { OverlayHost } from '@/components/common/OverlayHost';
+import { ToastHost } from '@/components/common/ToastHost';
+import { useAppEffects } from '@/hooks/useAppEffects';
+import { useTheme } from '@/hooks/useTheme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
+
+/** Puts the tabs beneath a screen that a link opens, so that Back works from a cold start. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  const { colors } = useTheme();
+  useAppEffects();
+  return (
+    <>
+      <StatusBar style="light" />
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </OverlayHost>
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import type { ToneName } from '@/lib/colors';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  tone?: ToneName;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline banner for a condition that lasts: offline, restricted, a denied permission or a failed save. */
+export function Notice({ message, tone = 'warning', icon = 'alert-circle', action, style }: NoticeProps): ReactElement {
+  const { background, label } = useTheme().colors.tones[tone];
+  return (
+    <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: background }, style]}>
+      <Icon name={icon} size={18} color={label} />
+      <Text size="small" weight="bold" color={label} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text size="small" weight="extraBold" color={label} align="center" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

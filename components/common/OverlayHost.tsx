@@ -1,0 +1,64 @@
+import { usePathname } from 'expo-router';
+import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCurrentOverlay, useOverlay } from '@/hooks/useOverlay';
+import { brandColors } from '@/lib/colors';
+import { spacing, TRANSITION_MS } from '@/lib/theme';
+
+interface OverlayHostProps {
+  children: ReactNode;
+}
+
+/**
+ * Shows the current sheet or dialog above `children`. It is a plain view, not a native modal: iOS drops a modal or a
+ * system picker that is presented while another modal is being dismissed.
+ */
+export function OverlayHost({ children }: OverlayHostProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const overlay = useCurrentOverlay();
+  const { closeOverlay } = useOverlay();
+  const pathname = usePathname();
+  const isOpen = overlay !== null;
+
+  // A tapped alert or a link can navigate while an overlay is open.
+  useEffect(() => closeOverlay(), [pathname, closeOverlay]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeOverlay();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, closeOverlay]);
+
+  return (
+    <>
+      <View aria-hidden={isOpen} style={styles.fill}>
+        {children}
+      </View>
+      {overlay && (
+        <View accessibilityViewIsModal onAccessibilityEscape={closeOverlay} style={StyleSheet.absoluteFill}>
+          <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.scrim}>
+            <Pressable role="button" aria-label={t('common.close')} onPress={closeOverlay} style={styles.fill} />
+          </Animated.View>
+          <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: top + spacing.xl }]}>
+            <Fragment key={overlay.id}>{overlay.element}</Fragment>
+          </KeyboardAvoidingView>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: brandColors.scrim },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/common/Dialog';
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useRuntime } from '@/context/RuntimeContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useToast } from '@/hooks/useToast';
+import type { LocalPhoto, PhotoSource } from '@/services/types';
+
+interface PhotoPickerActions {
+  pickPhoto: (source: PhotoSource) => Promise<void>;
+  /** Lets the user choose the source. `extraItems` follow Camera and Library. */
+  openSourceMenu: (extraItems?: MenuItem[]) => void;
+}
+
+/** Picks a photo, and handles a denied permission and an unreadable file. */
+export function usePhotoPicker(onPhotoPicked: (photo: LocalPhoto) => void): PhotoPickerActions {
+  const { t } = useTranslation();
+  const { services, runInBackground } = useRuntime();
+  const { openOverlay } = useOverlay();
+  const { showToast } = useToast();
+
+  function showPermissionDialog(source: PhotoSource): void {
+    openOverlay(
+      <Dialog
+        title={t(`photos.denied.${source}.title`)}
+        message={t(`photos.denied.${source}.message`)}
+        confirmLabel={t('common.openSettings')}
+        onConfirmPress={() => runInBackground(services.systemSettings.open())}
+      />,
+    );
+  }
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    try {
+      const result = await services.photos.pickPhoto(source);
+      if (result.type === 'picked') onPhotoPicked(result.photo);
+      if (result.type === 'denied') showPermissionDialog(source);
+    } catch {
+      showToast({ type: 'error', message: t('photos.unreadable') });
+    }
+  }
+
+  function openSourceMenu(extraItems: MenuItem[] = []): void {
+    const items: MenuItem[] = [
+      { icon: 'camera-outline', label: t('photos.camera'), onPress: () => void pickPhoto('camera') },
+      { icon: 'images-outline', label: t('photos.library'), onPress: () => void pickPhoto('library') },
+    ];
+    openOverlay(<MenuSheet title={t('photos.add')} items={[...items, ...extraItems]} />);
+  }
+
+  return { pickPhoto, openSourceMenu };
+}

@@ -1,0 +1,69 @@
+import type { Unsubscribe } from '@/services/types';
+import { SECOND_MS } from '@/lib/time';
+import { EMPTY_FILTERS } from '@/stores/filterStore';
+import { subscribeToUserId } from '@/stores/sessionStore';
+
+import type { Runtime } from './createRuntime';
+
+const CLOCK_TICK_MS = 10 * SECOND_MS;
+
+/** Reads everything that the device has stored. The first screen renders from this, before any request. */
+export async function restoreRuntime(runtime: Runtime): Promise<void> {
+  const { settingsStore, restAreaStore, draftStore, filterStore } = runtime;
+  const persistedStores = [settingsStore, restAreaStore, draftStore, filterStore];
+  await Promise.all([
+    runtime.sessionActions.restoreSession(),
+    ...persistedStores.map((store) => store.persist.rehydrate()),
+  ]);
+}
+
+/** Fetches whatever may have changed while events were not arriving. */
+function syncWithServer(runtime: Runtime): void {
+  const { sessionActions, restAreaStore, filterStore, queryClient, runInBackground } = runtime;
+  runInBackground(restAreaStore.getState().loadRestAreas());
+  runInBackground(sessionActions.refreshUser());
+  runInBackground(sessionActions.revokePendingTokens());
+  runInBackground(filterStore.getState().loadFilters());
+  runInBackground(queryClient.invalidateQueries());
+}
+
+/** Nothing that was loaded for one member may be shown to the next. */
+function handleUserChange(runtime: Runtime, userId: string | null): void {
+  runtime.services.crashReporter.setUserId(userId);
+  runtime.filterStore.setState(EMPTY_FILTERS);
+  runtime.runInBackground(runtime.queryClient.resetQueries());
+}
+
+/** Connects the stores to the server and to each other, until the returned function is called. */
+export function startRuntime(runtime: Runtime): Unsubscribe {
+  const { socket, sessionStore, connectionStore, restAreaStore, clockStore, runInBackground } = runtime;
+  const handleSync = (): void => syncWithServer(runtime);
+  const handleAccountUpdate = (): void => runInBackground(runtime.sessionActions.refreshUser());
+  const handleStatusUpdate = restAreaStore.getState().applyUpdate;
+
+  socket.on('connect', handleSync).on('sync:required', handleSync);
+  socket.on('account:update', handleAccountUpdate).on('status:update', handleStatusUpdate);
+  runtime.services.crashReporter.setUserId(sessionStore.getState().user?.id ?? null);
+  const clockTimer = setInterval(clockStore.getState().tick, CLOCK_TICK_MS);
+
+  const subscriptions = [
+    subscribeToUserId(sessionStore, (userId) => handleUserChange(runtime, userId)),
+    sessionStore.subscribe(({ token }, previous) => {
+      if (token !== previous.token) connectionStore.getState().reconnect();
+    }),
+    connectionStore.subscribe(({ status }, previous) => {
+      // The list was live until the connection dropped.
+      if (previous.status === 'online' && status === 'offline' && restAreaStore.getState().loadError === null) {
+        restAreaStore.setState({ updatedAtMs: clockStore.getState().nowMs });
+      }
+    }),
+    connectionStore.getState().start(),
+  ];
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearInterval(clockTimer);
+    socket.off('connect', handleSync).off('sync:required', handleSync);
+    socket.off('account:update', handleAccountUpdate).off('status:update', handleStatusUpdate);
+  };
+}

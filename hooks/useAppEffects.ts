@@ -1,0 +1,31 @@
+import * as SplashScreen from 'expo-splash-screen';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/context/RuntimeContext';
+import { resolveLanguage } from '@/stores/settingsStore';
+
+import { useTheme } from './useTheme';
+import { useUser } from './useUser';
+
+/** Alerts are written in the language that the server has stored for the member. */
+function useLanguageSync(): void {
+  const { settingsStore, connectionStore, sessionStore, sessionActions, runInBackground } = useRuntime();
+  const language = useStore(settingsStore, (settings) => resolveLanguage(settings.language));
+  const isOnline = useStore(connectionStore, ({ status }) => status === 'online');
+  const userId = useUser()?.id;
+
+  useEffect(() => {
+    const { user } = sessionStore.getState();
+    if (isOnline && user && user.language !== language) runInBackground(sessionActions.updateProfile({ language }));
+  }, [isOnline, userId, language, sessionStore, sessionActions, runInBackground]);
+}
+
+/** The effects that run for as long as the app does, whichever screen is open. */
+export function useAppEffects(): void {
+  const { background } = useTheme().colors;
+  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => void SystemUI.setBackgroundColorAsync(background), [background]);
+  useLanguageSync();
+}

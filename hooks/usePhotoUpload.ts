@@ -1,0 +1,49 @@
+import { useRef, useState } from 'react';
+
+import { hasErrorCode } from '@/api/errors';
+import { uploadPhoto } from '@/api/uploadPhoto';
+import { useRuntime } from '@/context/RuntimeContext';
+import type { LocalPhoto } from '@/services/types';
+
+interface PhotoUpload {
+  /** From 0 to 1 during an upload, and null otherwise. */
+  uploadProgress: number | null;
+  /** Uploads `photo`, then calls `send` with its URL. A retry with the same photo reuses the upload. */
+  sendWithPhoto: <Result>(
+    photo: LocalPhoto | null,
+    send: (photoUrl: string | null) => Promise<Result>,
+  ) => Promise<Result>;
+}
+
+export function usePhotoUpload(): PhotoUpload {
+  const { api, services } = useRuntime();
+  const [uploadProgress, setUploadProgress] = useState<number | null>(null);
+  const lastUpload = useRef<{ uri: string; url: string } | null>(null);
+
+  async function getPhotoUrl(photo: LocalPhoto): Promise<string> {
+    if (lastUpload.current?.uri === photo.uri) return lastUpload.current.url;
+    setUploadProgress(0);
+    try {
+      const url = await uploadPhoto(api, await services.photos.createUploadBody(photo), setUploadProgress);
+      lastUpload.current = { uri: photo.uri, url };
+      return url;
+    } finally {
+      setUploadProgress(null);
+    }
+  }
+
+  return {
+    uploadProgress,
+    async sendWithPhoto(photo, send) {
+      try {
+        const result = await send(photo && (await getPhotoUrl(photo)));
+        lastUpload.current = null;
+        return result;
+      } catch (error) {
+        // The upload has expired or is attached already, so the next attempt needs a new one.
+        if (hasErrorCode(error, 'INVALID_PHOTO')) lastUpload.current = null;
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,11 @@
+export const time = {
+  locale: 'en',
+  justNow: 'just now',
+  minutesAgo: '{{minutes}} min ago',
+  hoursAgo: '{{hours}} h ago',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursMinutes: '{{hours}} h {{minutes}} min',
+  dateTimePattern: 'D MMM HH:mm',
+  yearDateTimePattern: 'D MMM YYYY HH:mm',
+};
