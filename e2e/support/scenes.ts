@@ -1,0 +1,81 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { REPOSITORY_DIRECTORY } from '@/dev/scripts/checkPrerequisites';
+import { createI18n, type Language } from '@/lib/i18n';
+
+import { type OpenPhone, test } from './fixtures';
+import { SCREEN_SIZES } from './phone';
+import type { ServerClient } from './serverClient';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
+const MAX_SCREENSHOT_ATTEMPTS = 4;
+
+/** VARIANT, such as "ja-dark" or "320", narrows each dimension of which it names a value. */
+function selectVariants<Value extends string | number>(values: Value[]) {
+  const requestedValues = process.env.VARIANT?.split(/[-,]/) ?? [];
+  const selectedValues = values.filter((value) => requestedValues.includes(String(value)));
+  return selectedValues.length > 0 ? selectedValues : values;
+}
+
+const languages = selectVariants<Language>(['en', 'ja']);
+const colorSchemes = selectVariants<'light' | 'dark'>(['light', 'dark']);
+const widths = selectVariants<keyof typeof SCREEN_SIZES>([390, 320]);
+
+interface SceneContext {
+  server: ServerClient;
+  /** Opens a phone whose system language is the scene's. */
+  openPhone: OpenPhone;
+  t: TFunction;
+  language: Language;
+  /** Saves the page in each colour scheme and width as screenshots/<scene>[-<state>].<variant>.png. */
+  capture: (page: Page, state?: string) => Promise<void>;
+}
+
+/** Repeats the screenshot until two in a row are equal, or up to a limit while something keeps animating. */
+async function saveStableScreenshot(page: Page, filePath: string) {
+  await page.waitForFunction(
+    () => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
+  );
+  let previousImage: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
+    const image = await page.screenshot({ path: filePath, animations: 'disabled' });
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
+
+async function captureVariants(page: Page, name: string, language: Language) {
+  for (const width of widths) {
+    await page.setViewportSize(SCREEN_SIZES[width]);
+    for (const colorScheme of colorSchemes) {
+      await page.emulateMedia({ colorScheme });
+      await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}-${colorScheme}-${width}.png`));
+    }
+  }
+  await page.setViewportSize(SCREEN_SIZES[390]);
+}
+
+/** Declares a scene. It runs once per language on its own server; scheme and width change without a page load. */
+export function defineScene(
+  name: string,
+  runScene: (context: SceneContext) => Promise<void>,
+  { hasSampleData = true } = {},
+) {
+  const sceneTest = test.extend({ hasSampleData });
+  for (const language of languages) {
+    sceneTest(`${name} (${language})`, ({ server, openPhone }) =>
+      runScene({
+        server,
+        openPhone: (options) => openPhone({ language, ...options }),
+        t: createI18n(language).t,
+        language,
+        capture: (page, state) => captureVariants(page, state ? `${name}-${state}` : name, language),
+      }),
+    );
+  }
+}
