@@ -5,13 +5,28 @@ import * as comments from '../comments/contract.js';
 import * as health from '../health/contract.js';
 import * as media from '../media/contract.js';
 import * as moderation from '../moderation/contract.js';
+import * as notifications from '../notifications/contract.js';
 import * as posts from '../posts/contract.js';
+import * as predictions from '../predictions/contract.js';
+import * as premium from '../premium/contract.js';
 import { socketPayloadSchemas } from '../realtime/schemas.js';
 import * as restAreas from '../rest-areas/contract.js';
 import * as users from '../users/contract.js';
 
 const app = new OpenAPIHono();
-for (const contract of [health, auth, users, restAreas, posts, comments, media, moderation]) {
+for (const contract of [
+  health,
+  auth,
+  users,
+  restAreas,
+  posts,
+  comments,
+  media,
+  moderation,
+  predictions,
+  notifications,
+  premium,
+]) {
   for (const route of Object.values(contract)) app.openAPIRegistry.registerPath(route);
 }
 for (const [name, schema] of Object.entries(socketPayloadSchemas)) app.openAPIRegistry.register(name, schema);

@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 
 export const uuidSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime();
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const timestampParameterSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value));
 export const idempotencyKeySchema = z
   .string()
