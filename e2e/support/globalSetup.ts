@@ -14,17 +14,8 @@ import { checkPrerequisites, REPOSITORY_DIRECTORY } from '@/dev/scripts/checkPre
 async function exportPreview(outputDirectory: string) {
   await promisify(execFile)(
     process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      'dev',
-      '--platform',
-      'web',
-      '--no-minify',
-      '--output-dir',
-      outputDirectory,
-    ],
-    { cwd: REPOSITORY_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    { cwd: path.join(REPOSITORY_DIRECTORY, 'dev'), env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
 }
 
