@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -12,6 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   label: string;
   value: string;
   error?: string;
+  ref?: Ref<TextInput>;
   /** Shows a counter. Input is never cut, because that would break an IME conversion or lose pasted text. */
   maxCharacters?: number;
 }

@@ -1,0 +1,76 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { isExpectedError } from '@/api/errors';
+import { Dialog } from '@/components/common/Dialog';
+import { useRuntime } from '@/context/RuntimeContext';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useOverlay } from '@/hooks/useOverlay';
+
+export interface FormSubmission {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  /** Why the last attempt failed, unless the cause is shown beside a field. */
+  errorMessage: string | undefined;
+}
+
+interface FormSubmissionOptions<Values extends FieldValues, Output> {
+  save: (values: Output) => Promise<unknown>;
+  /** May leave the screen without the discard dialog. */
+  onSaved: () => void;
+  /** Returns the field that a refusal is about, so that its message appears there. */
+  getErrorField?: (error: unknown) => FieldPath<Values> | undefined;
+}
+
+/** Saves a form that fills a screen, and asks before its unsaved changes are lost by leaving that screen. */
+export function useFormSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  { save, onSaved, getErrorField }: FormSubmissionOptions<Values, Output>,
+): FormSubmission {
+  const { t } = useTranslation();
+  const { crashReporter } = useRuntime().services;
+  const { openOverlay } = useOverlay();
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  // A ref, because `onSaved` navigates before the next render.
+  const isSaved = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    const leaveScreen = (): void => navigation.dispatch(data.action);
+    if (isSaved.current) {
+      leaveScreen();
+      return;
+    }
+    openOverlay(
+      <Dialog
+        title={t('forms.discard.title')}
+        message={t('forms.discard.message')}
+        confirmLabel={t('forms.discard.confirm')}
+        isDestructive
+        onConfirmPress={leaveScreen}
+      />,
+    );
+  });
+
+  async function saveValues(values: Output): Promise<void> {
+    try {
+      await save(values);
+    } catch (error) {
+      if (!isExpectedError(error)) crashReporter.reportError(error);
+      form.setError(getErrorField?.(error) ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
+      return;
+    }
+    isSaved.current = true;
+    // The member may have left during the request; navigating now would close another screen.
+    if (navigation.isFocused()) onSaved();
+  }
+
+  return {
+    submitForm: () => void form.handleSubmit(saveValues)(),
+    isSubmitting,
+    errorMessage: errors.root?.message,
+  };
+}

@@ -1,0 +1,57 @@
+export const profile = {
+  edit: 'Edit',
+  editTitle: 'Edit profile',
+  saved: 'Profile saved',
+  memberSince: 'Member since {{month}}',
+  monthPattern: 'MMMM YYYY',
+  signInMessage: 'Your profile, posts and lists are kept with your account.',
+  guest: {
+    title: 'Profile',
+    subtitle: 'Browsing as a guest',
+    heading: 'Help the next driver',
+    message: 'Sign in to report a status, join the chat and get alerts.',
+  },
+  form: {
+    nickname: 'Nickname',
+    changePhoto: 'Change photo',
+    hint: '{{minLength}} to {{maxLength}} characters. Everyone can see your nickname and photo. Your Google name is never shown.',
+  },
+  myPosts: {
+    title: 'My posts',
+    emptyTitle: 'No posts yet',
+    emptyMessage: 'Your status reports and messages will be listed here.',
+    options: 'Edit or delete',
+  },
+  hiddenPosts: {
+    title: 'Hidden posts',
+    subtitle: 'Hidden only for you',
+    emptyTitle: 'Nothing is hidden',
+    emptyMessage: 'Posts that you hide or report are kept here, so you can bring them back.',
+    unhide: 'Unhide',
+  },
+  blockedUsers: {
+    title: 'Blocked members',
+    subtitle: 'They aren’t told that you blocked them',
+    emptyTitle: 'No one is blocked',
+    emptyMessage: 'To stop seeing a member, press and hold one of their posts and choose Block.',
+    unblock: 'Unblock',
+    unblockUser: 'Unblock {{nickname}}',
+  },
+  language: { title: 'Language', system: 'System', en: 'English', ja: '日本語' },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your drafts are removed from this phone and its alerts stop. Your posts stay.',
+    done: 'You’re signed out',
+  },
+  deleteAccount: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'This can’t be undone. Your profile and photos are erased, and your messages stay under the name “Deleted user”.',
+    deleteMessages: 'Also delete my messages',
+    subscription: 'A subscription isn’t cancelled by this. Cancel it in the App Store or Google Play.',
+    done: 'Your account was deleted',
+  },
+};

@@ -1,0 +1,7 @@
+export const forms = {
+  discard: {
+    title: '入力内容を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄する',
+  },
+};
