@@ -2,12 +2,10 @@ import * as Sentry from '@sentry/react-native';
 
 import { createSentryCrashReporter } from '../crashReporter';
 
-// Importing Sentry starts an interval that would keep the test process alive.
+// Sentry starts intervals, from its import on, that would keep the test process alive.
 jest.mock('@sentry/react-native', () => {
-  jest.useFakeTimers();
-  const library = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
-  return library;
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
 });
 
 const fetchMock = jest.spyOn(globalThis, 'fetch');
@@ -25,6 +23,7 @@ async function getSentEvent() {
 
 beforeEach(() => fetchMock.mockReset().mockResolvedValue(new Response('{}')));
 afterEach(() => Sentry.close());
+afterAll(() => jest.useRealTimers());
 
 it('sends the error with the app version and the user id', async () => {
   const reporter = createReporter();
