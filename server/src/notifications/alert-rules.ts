@@ -1,0 +1,57 @@
+import type { Status } from '../rest-areas/schemas.js';
+import { isWithinQuietHours } from './quiet-hours.js';
+import type { NotificationPrefs } from './schemas.js';
+
+export const ALERT_COOLDOWN_MS = 30 * 60_000;
+export const FREE_FOLLOW_LIMIT = 2;
+const MAX_UNKNOWN_GAP_MS = 12 * 3_600_000;
+/** Bounds the retries, and keeps an outage from ending in a burst of old news. */
+const MAX_ALERT_AGE_MS = 60 * 60_000;
+
+export type KnownStatus = Exclude<Status, 'unknown'>;
+
+export interface StatusTransition {
+  /** The last status other than Unknown, or null if the rest area never had one. */
+  lastKnownStatus: KnownStatus | null;
+  /** When `lastKnownStatus` gave way to Unknown, or null if it held until this change. */
+  unknownSince: Date | null;
+  status: Status;
+  changedAt: Date;
+}
+
+/** A change that one follower has not been told about, with that follower's settings as of now. */
+export interface PendingAlert extends NotificationPrefs {
+  changedAt: Date;
+  lastSentAt: Date | null;
+  lastSentStatus: KnownStatus | null;
+  notifyFull: boolean;
+  notifyOpen: boolean;
+  isPaused: boolean;
+  pushTokens: string[];
+}
+
+function isUnavailable(status: Status | null): boolean {
+  return status === 'full' || status === 'closed';
+}
+
+/** Whether a change of status is news to followers: entering Full or Closed, or leaving them for Open or Crowded. */
+export function isAlertingTransition({ lastKnownStatus, unknownSince, status, changedAt }: StatusTransition): boolean {
+  if (status === 'unknown') return false;
+  if (isUnavailable(status)) return true;
+
+  const unknownGapMs = unknownSince ? changedAt.getTime() - unknownSince.getTime() : 0;
+  return isUnavailable(lastKnownStatus) && unknownGapMs <= MAX_UNKNOWN_GAP_MS;
+}
+
+function wasDeferred({ changedAt, lastSentAt }: PendingAlert): boolean {
+  return lastSentAt !== null && changedAt.getTime() < lastSentAt.getTime() + ALERT_COOLDOWN_MS;
+}
+
+/** Decides, once the follower's cooldown has ended, whether to send the current `status` or to drop the alert. */
+export function shouldSendAlert(alert: PendingAlert, status: KnownStatus, now: Date): boolean {
+  const isToggleOn = isUnavailable(status) ? alert.notifyFull : alert.notifyOpen;
+  const isReachable = alert.enabled && !alert.isPaused && alert.pushTokens.length > 0;
+  const isRepeat = wasDeferred(alert) && status === alert.lastSentStatus;
+  const isExpired = now.getTime() - alert.changedAt.getTime() > MAX_ALERT_AGE_MS;
+  return isToggleOn && isReachable && !isRepeat && !isExpired && !isWithinQuietHours(now, alert);
+}
