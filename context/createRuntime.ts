@@ -3,13 +3,16 @@ import { QueryClient } from '@tanstack/react-query';
 import { createApi } from '@/api/createApi';
 import { createSocket, type AppSocket } from '@/api/createSocket';
 import { isExpectedError } from '@/api/errors';
-import type { AiteruApi } from '@/api/generated';
+import type { AiteruApi, Post } from '@/api/generated';
 import type { AppServices } from '@/services/types';
 import { createClockStore, type ClockStore } from '@/stores/clockStore';
 import { createConnectionStore, type ConnectionStore } from '@/stores/connectionStore';
 import { createDraftStore, type DraftStore } from '@/stores/draftStore';
 import { createFilterStore, type FilterStore } from '@/stores/filterStore';
 import { createOverlayStore, type OverlayStore } from '@/stores/overlayStore';
+import { createPostCache, type PostCache } from '@/stores/postCache';
+import { createPostStore, type PostStore } from '@/stores/postStore';
+import { createPostSync, type PostSync } from '@/stores/postSync';
 import { createRestAreaStore, type RestAreaStore } from '@/stores/restAreaStore';
 import { createSessionActions, type SessionActions } from '@/stores/sessionActions';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
@@ -24,11 +27,14 @@ export interface Runtime {
   /** Holds the server data that is fetched on demand and is not needed offline. */
   queryClient: QueryClient;
   sessionActions: SessionActions;
+  postSync: PostSync;
+  postCache: PostCache;
   clockStore: ClockStore;
   connectionStore: ConnectionStore;
   draftStore: DraftStore;
   filterStore: FilterStore;
   overlayStore: OverlayStore;
+  postStore: PostStore;
   restAreaStore: RestAreaStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
@@ -61,6 +67,11 @@ export function createRuntime(services: AppServices): Runtime {
     runInBackground(sessionActions.expireSession());
   }
 
+  /** The post proves that its draft reached the server, even if the acknowledgement was lost. */
+  function settleDraft({ userId, kind, restAreaId, idempotencyKey }: Post): void {
+    if (userId !== null) draftStore.getState().clearSentDraft(userId, `${kind}:${restAreaId}`, idempotencyKey);
+  }
+
   const clockStore = createClockStore();
   const sessionStore = createSessionStore();
   const draftStore = createDraftStore((photo) => runInBackground(photos.deletePhoto(photo)));
@@ -68,6 +79,19 @@ export function createRuntime(services: AppServices): Runtime {
   const api = createApi({ apiUrl: config.apiUrl, getToken, onSessionRejected, onServerTime });
   const socket = createSocket(config.apiUrl, getToken);
   const sessionActions = createSessionActions({ api, tokenStorage, sessionStore, draftStore });
+  const connectionStore = createConnectionStore(socket, onSessionRejected);
+  const restAreaStore = createRestAreaStore(api, () => clockStore.getState().nowMs);
+  const postStore = createPostStore();
+  const postSync = createPostSync({
+    api,
+    socket,
+    postStore,
+    getUser: () => sessionStore.getState().user,
+    getRestAreaIds: () => restAreaStore.getState().restAreas?.map(({ id }) => id) ?? [],
+    onPostReceived: settleDraft,
+    onAckTimeout: () => connectionStore.getState().reconnect(),
+    runInBackground,
+  });
 
   return {
     services,
@@ -75,12 +99,15 @@ export function createRuntime(services: AppServices): Runtime {
     socket,
     queryClient: createQueryClient(),
     sessionActions,
+    postSync,
+    postCache: createPostCache(postStore, () => sessionStore.getState().user?.id ?? null, runInBackground),
     clockStore,
-    connectionStore: createConnectionStore(socket, onSessionRejected),
+    connectionStore,
     draftStore,
     filterStore: createFilterStore(api, sessionStore),
     overlayStore: createOverlayStore(),
-    restAreaStore: createRestAreaStore(api, () => clockStore.getState().nowMs),
+    postStore,
+    restAreaStore,
     sessionStore,
     settingsStore: createSettingsStore(),
     toastStore: createToastStore(),

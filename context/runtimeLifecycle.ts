@@ -4,6 +4,7 @@ import { EMPTY_FILTERS } from '@/stores/filterStore';
 import { subscribeToUserId } from '@/stores/sessionStore';
 
 import type { Runtime } from './createRuntime';
+import { startPostSync } from './postLifecycle';
 
 const CLOCK_TICK_MS = 10 * SECOND_MS;
 
@@ -12,7 +13,7 @@ export async function restoreRuntime(runtime: Runtime): Promise<void> {
   const { settingsStore, restAreaStore, draftStore, filterStore } = runtime;
   const persistedStores = [settingsStore, restAreaStore, draftStore, filterStore];
   await Promise.all([
-    runtime.sessionActions.restoreSession(),
+    runtime.sessionActions.restoreSession().then(runtime.postCache.restoreRooms),
     ...persistedStores.map((store) => store.persist.rehydrate()),
   ]);
 }
@@ -30,6 +31,8 @@ function syncWithServer(runtime: Runtime): void {
 /** Nothing that was loaded for one member may be shown to the next. */
 function handleUserChange(runtime: Runtime, userId: string | null): void {
   runtime.services.crashReporter.setUserId(userId);
+  runtime.postSync.clearPosts();
+  runtime.runInBackground(runtime.postCache.clearRooms());
   runtime.filterStore.setState(EMPTY_FILTERS);
   runtime.runInBackground(runtime.queryClient.resetQueries());
 }
@@ -57,6 +60,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
         restAreaStore.setState({ updatedAtMs: clockStore.getState().nowMs });
       }
     }),
+    startPostSync(runtime),
     connectionStore.getState().start(),
   ];
 

@@ -44,3 +44,12 @@ export function useStatusSource(restArea: RestArea): string {
     return t('status.source', { count: reportCount, minutes: getSourceAgeMinutes(oldestReportAt, nowMs) });
   });
 }
+
+/** The name in the user's language; undefined for a rest area that is not on the list. */
+export function useRestAreaName(restAreaId: string | undefined): string | undefined {
+  const nameField = useTranslation().i18n.language === 'ja' ? 'nameJa' : 'name';
+  return useStore(
+    useRuntime().restAreaStore,
+    ({ restAreas }) => restAreas?.find(({ id }) => id === restAreaId)?.[nameField],
+  );
+}

@@ -21,8 +21,8 @@ const draftSchema = v.object({
 export type Draft = v.InferOutput<typeof draftSchema>;
 export type DraftContent = Pick<Draft, 'text' | 'photo' | 'reportValue'>;
 
-/** The form and its target: a rest area id, or a post id for a comment. */
-export type DraftKey = `${'status' | 'chat' | 'comment'}:${string}`;
+/** The form and its target: a rest area id, or a post id for a comment or an edit. */
+export type DraftKey = `${'status' | 'chat' | 'comment' | 'edit'}:${string}`;
 
 export const EMPTY_DRAFT: DraftContent = { text: '', photo: null, reportValue: null };
 

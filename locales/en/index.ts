@@ -1,16 +1,22 @@
+import { chat } from './chat';
+import { comments } from './comments';
 import { common } from './common';
 import { errors } from './errors';
 import { forms } from './forms';
 import { photos } from './photos';
+import { posts } from './posts';
 import { profile } from './profile';
 import { status } from './status';
 import { time } from './time';
 
 export const en = {
+  chat,
+  comments,
   common,
   errors,
   forms,
   photos,
+  posts,
   profile,
   status,
   time,

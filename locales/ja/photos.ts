@@ -6,6 +6,17 @@ export const photos = {
   attached: '添付した写真',
   uploading: '写真を送信中',
   unreadable: 'この写真は開けませんでした。別の写真をお試しください。',
+  latest: '最新の写真',
+  photo: '写真',
+  open: '写真を開く、{{age}}',
+  position: '{{number}} / {{total}}',
+  previous: '前の写真',
+  next: '次の写真',
+  zoomIn: '拡大',
+  zoomOut: '縮小',
+  viewPost: '投稿を見る',
+  loadFailed: '元のサイズの写真を読み込めませんでした。',
+  unavailable: 'この写真は表示できません',
   denied: {
     camera: { title: 'カメラを使用できません', message: '端末の設定で、Aiteruにカメラの使用を許可してください。' },
     library: {

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Post } from '@/api/generated';
+import { Dialog } from '@/components/common/Dialog';
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useRuntime } from '@/context/RuntimeContext';
+import { useOverlay } from '@/hooks/useOverlay';
+import { usePostActions } from '@/hooks/usePostActions';
+import { useRequireMember } from '@/hooks/useUser';
+import { getReportValue } from '@/lib/status';
+import { getLikeState } from '@/stores/postStore';
+
+import { EditPostSheet } from './EditPostSheet';
+import { MenuPreview } from './MenuPreview';
+import { openThread } from './postNavigation';
+import { useModerationItems } from './useModerationItems';
+
+/** Returns `openPostMenu`. Pass `isInThread` on the post's own screen, which needs no Comment item. */
+export function usePostMenu({ isInThread = false } = {}): (post: Post) => void {
+  const { t } = useTranslation();
+  const { sessionStore, postStore } = useRuntime();
+  const { openOverlay } = useOverlay();
+  const { setPostLiked, hidePost, deletePost } = usePostActions();
+  const requireMember = useRequireMember();
+  const getModerationItems = useModerationItems();
+
+  function confirmDelete(post: Post): void {
+    openOverlay(
+      <Dialog
+        title={t('posts.deleteDialog.title')}
+        message={t('posts.deleteDialog.message')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirmPress={() => void deletePost(post.id)}
+      />,
+    );
+  }
+
+  function getReactionItems(post: Post): MenuItem[] {
+    const { isLiked } = getLikeState(postStore.getState(), post);
+    const likeItem: MenuItem = {
+      icon: isLiked ? 'heart' : 'heart-outline',
+      label: t(isLiked ? 'posts.unlike' : 'posts.like'),
+      onPress: () => requireMember(() => void setPostLiked(post, !isLiked)),
+    };
+    const commentItem: MenuItem = {
+      icon: 'chatbubble-outline',
+      label: t('posts.comment'),
+      onPress: () => requireMember(() => openThread(post.id)),
+    };
+    return isInThread ? [likeItem] : [likeItem, commentItem];
+  }
+
+  function getOwnerItems(post: Post, userId: string): MenuItem[] {
+    const editItem: MenuItem = {
+      icon: 'create-outline',
+      label: t('posts.edit'),
+      onPress: () => openOverlay(<EditPostSheet post={post} userId={userId} />),
+    };
+    const deleteItem: MenuItem = {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: () => confirmDelete(post),
+    };
+    return post.state === 'visible' ? [editItem, deleteItem] : [deleteItem];
+  }
+
+  return function openPostMenu(post) {
+    if (post.state === 'deleted') return;
+    const { user } = sessionStore.getState();
+    const reportValue = getReportValue(post);
+    const summary = post.text || (reportValue ? t(`status.report.${reportValue}`) : t('photos.photo'));
+    const items: MenuItem[] = [
+      ...(post.state === 'visible' ? getReactionItems(post) : []),
+      { icon: 'eye-off-outline', label: t('posts.hide'), onPress: () => requireMember(() => void hidePost(post.id)) },
+      ...(user?.id === post.userId
+        ? getOwnerItems(post, user.id)
+        : getModerationItems({ author: post.author, postId: post.id })),
+    ];
+    openOverlay(<MenuSheet preview={<MenuPreview author={post.author} text={summary} />} items={items} />);
+  };
+}

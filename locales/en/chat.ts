@@ -1,0 +1,18 @@
+export const chat = {
+  placeholder: 'Message {{name}}',
+  inputLabel: 'Message',
+  signInPrompt: 'Sign in to chat',
+  send: 'Send',
+  sending: 'Sending…',
+  notSent: 'Not sent. {{reason}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  datePattern: 'ddd D MMMM',
+  yearDatePattern: 'ddd D MMMM YYYY',
+  newMessages_one: '{{count}} new message',
+  newMessages_other: '{{count}} new messages',
+  scrollToLatest: 'Go to the latest message',
+  loadOlder: 'Show earlier messages',
+  syncFailed: 'Some messages may be missing.',
+  empty: { title: 'No messages yet', message: 'Ask how it looks at {{name}}, or tell others what you see.' },
+};

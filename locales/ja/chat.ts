@@ -1,0 +1,17 @@
+export const chat = {
+  placeholder: 'メッセージを入力',
+  inputLabel: 'メッセージ',
+  signInPrompt: 'ログインして参加',
+  send: '送信',
+  sending: '送信中…',
+  notSent: '送信できませんでした。{{reason}}',
+  today: '今日',
+  yesterday: '昨日',
+  datePattern: 'M月D日(ddd)',
+  yearDatePattern: 'YYYY年M月D日(ddd)',
+  newMessages_other: '新着メッセージ{{count}}件',
+  scrollToLatest: '最新のメッセージへ',
+  loadOlder: '以前のメッセージを表示',
+  syncFailed: '一部のメッセージを取得できていません。',
+  empty: { title: 'まだメッセージはありません', message: '{{name}}の様子を聞いたり、いまの状況を伝えたりしましょう。' },
+};

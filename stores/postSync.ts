@@ -1,0 +1,219 @@
+import type { AppSocket } from '@/api/createSocket';
+import { emitWithAck } from '@/api/emitWithAck';
+import type { AiteruApi, ListPostsData, Post, PostPage, User } from '@/api/generated';
+import type { Unsubscribe } from '@/services/types';
+
+import { canViewPost, EMPTY_POST_DATA, getPosts, type PostStore } from './postStore';
+
+/** A room that is further behind than this is reloaded instead. */
+const MAX_SYNC_PAGE_COUNT = 5;
+const SYNC_RETRY_DELAY_MS = 4000;
+
+interface PostSyncOptions {
+  api: AiteruApi;
+  socket: AppSocket;
+  postStore: PostStore;
+  getUser: () => Pick<User, 'id' | 'role'> | null;
+  getRestAreaIds: () => string[];
+  /** Receives every post that the server sends, by any route. */
+  onPostReceived: (post: Post) => void;
+  onAckTimeout: () => void;
+  runInBackground: (task: Promise<unknown>) => void;
+}
+
+interface RoomSubscription {
+  restAreaId: string;
+  onJoined?: () => void;
+}
+
+export interface PostSync {
+  /** Follows the socket's events until the returned function is called. */
+  start(): Unsubscribe;
+  /** Keeps a room live. `onJoined` is called after each `room:join`, from which point no event is missed. */
+  subscribeToRoom(restAreaId: string, onJoined?: () => void): Unsubscribe;
+  /** Does nothing while the socket is disconnected, because every connection starts with a sync. */
+  syncRoom(restAreaId: string): Promise<void>;
+  syncAllRooms(): Promise<void>;
+  /** For posts that the server left out until now, which no incremental sync would return. */
+  reloadAllRooms(): Promise<void>;
+  loadOlderPosts(restAreaId: string): Promise<void>;
+  /** Stores the post that `request` resolves to, unless `clearPosts` was called meanwhile. */
+  storeResponse(request: Promise<{ data: Post }>): Promise<Post>;
+  /** Forgets every post, and discards the responses that are in flight. */
+  clearPosts(): void;
+}
+
+/** Keeps `postStore` equal to the server. It imports nothing from React Native, so it also runs under Node. */
+export function createPostSync(options: PostSyncOptions): PostSync {
+  const { api, socket, postStore, getUser, getRestAreaIds, onPostReceived, onAckTimeout, runInBackground } = options;
+  const { mergePosts, replaceRoom, prependPage, setNextSince, setSyncError } = postStore.getState();
+  const subscriptions = new Set<RoomSubscription>();
+  const roomQueues = new Map<string, Promise<unknown>>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  let abortController = new AbortController();
+
+  function getSubscriptions(restAreaId: string): RoomSubscription[] {
+    return [...subscriptions].filter((subscription) => subscription.restAreaId === restAreaId);
+  }
+
+  function isSubscribed(restAreaId: string): boolean {
+    return getSubscriptions(restAreaId).length > 0;
+  }
+
+  function getOldestCreatedAt(restAreaId: string): string | undefined {
+    const state = postStore.getState();
+    return getPosts(state, state.rooms[restAreaId]?.postIds.slice(0, 1) ?? [])[0]?.createdAt;
+  }
+
+  /** The tasks of one room run in sequence, so that each starts from the result of the previous one. */
+  function enqueueTask(restAreaId: string, task: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    const { signal } = abortController;
+    const result = Promise.allSettled([roomQueues.get(restAreaId)]).then(() => task(signal));
+    roomQueues.set(restAreaId, result);
+    return result;
+  }
+
+  /** Rejects once `signal` is aborted. */
+  async function fetchPage(restAreaId: string, query: ListPostsData['query'], signal: AbortSignal): Promise<PostPage> {
+    const { data: page } = await api.listPosts({ path: { id: restAreaId }, query, signal });
+    page.posts.forEach(onPostReceived);
+    return page;
+  }
+
+  /** Loads the newest page, and further pages back to `oldestCreatedAt` so that a reader keeps their position. */
+  async function reloadRoom(restAreaId: string, signal: AbortSignal, oldestCreatedAt?: string): Promise<void> {
+    let page = await fetchPage(restAreaId, {}, signal);
+    for (let pageCount = 1; page.hasMore && pageCount < MAX_SYNC_PAGE_COUNT; pageCount++) {
+      const before = page.posts[0]?.createdAt;
+      if (before === undefined || oldestCreatedAt === undefined || before <= oldestCreatedAt) break;
+      const olderPage = await fetchPage(restAreaId, { before }, signal);
+      page = { ...olderPage, posts: [...olderPage.posts, ...page.posts], nextSince: page.nextSince };
+    }
+    replaceRoom(restAreaId, page);
+  }
+
+  async function fetchChanges(restAreaId: string, signal: AbortSignal): Promise<void> {
+    for (let pageCount = 0; pageCount < MAX_SYNC_PAGE_COUNT; pageCount++) {
+      const since = postStore.getState().rooms[restAreaId]?.nextSince;
+      if (!since) {
+        return reloadRoom(restAreaId, signal, isSubscribed(restAreaId) ? getOldestCreatedAt(restAreaId) : undefined);
+      }
+      const page = await fetchPage(restAreaId, { since }, signal);
+      mergePosts(page.posts);
+      setNextSince(restAreaId, page.nextSince);
+      if (!page.hasMore) return;
+    }
+    return reloadRoom(restAreaId, signal);
+  }
+
+  function emitRoomEvent(event: 'room:join' | 'room:leave', restAreaId: string): Promise<unknown> {
+    return emitWithAck(socket, (timedSocket) => timedSocket.emitWithAck(event, { restAreaId }), onAckTimeout);
+  }
+
+  /** A live room that failed to sync has a gap, which later events would hide. */
+  function scheduleRetry(restAreaId: string): void {
+    clearTimeout(retryTimers.get(restAreaId));
+    const delayMs = SYNC_RETRY_DELAY_MS * (1 + Math.random());
+    retryTimers.set(
+      restAreaId,
+      setTimeout(() => runInBackground(syncRoom(restAreaId)), delayMs),
+    );
+  }
+
+  function syncRoom(restAreaId: string): Promise<void> {
+    return enqueueTask(restAreaId, async (signal) => {
+      if (!socket.connected) return;
+      try {
+        // Joining first leaves no interval that neither the fetch nor the events cover.
+        if (isSubscribed(restAreaId)) await emitRoomEvent('room:join', restAreaId);
+        getSubscriptions(restAreaId).forEach(({ onJoined }) => onJoined?.());
+        await fetchChanges(restAreaId, signal);
+        setSyncError(restAreaId, null);
+      } catch (error) {
+        if (signal.aborted) return;
+        setSyncError(restAreaId, error);
+        if (isSubscribed(restAreaId)) scheduleRetry(restAreaId);
+        throw error;
+      }
+    });
+  }
+
+  /** Live rooms sync at once. The others only refresh the offline cache, so they take turns. */
+  async function syncAllRooms(): Promise<void> {
+    const liveIds = new Set([...subscriptions].map(({ restAreaId }) => restAreaId));
+    await Promise.all([...liveIds].map(syncRoom));
+    for (const restAreaId of getRestAreaIds()) if (!liveIds.has(restAreaId)) await syncRoom(restAreaId);
+  }
+
+  function storePost(post: Post): void {
+    mergePosts([post]);
+    onPostReceived(post);
+  }
+
+  async function storeResponse(request: Promise<{ data: Post }>): Promise<Post> {
+    const { signal } = abortController;
+    const { data: post } = await request;
+    if (!signal.aborted) storePost(post);
+    return post;
+  }
+
+  function handleBroadcast(post: Post): void {
+    storePost(post);
+    // A broadcast is the same for everyone, so it lacks the content that this user may still read.
+    if (post.state === 'underReview' && canViewPost(post, getUser())) {
+      runInBackground(storeResponse(api.getPost({ path: { id: post.id } })));
+    }
+  }
+
+  function handleSyncRequired(): void {
+    runInBackground(syncAllRooms());
+  }
+
+  return {
+    syncRoom,
+    syncAllRooms,
+    storeResponse,
+
+    start() {
+      socket.on('connect', handleSyncRequired).on('sync:required', handleSyncRequired);
+      socket.on('message:new', handleBroadcast).on('message:update', handleBroadcast);
+      return () => {
+        socket.off('connect', handleSyncRequired).off('sync:required', handleSyncRequired);
+        socket.off('message:new', handleBroadcast).off('message:update', handleBroadcast);
+        retryTimers.forEach((timer) => clearTimeout(timer));
+      };
+    },
+
+    subscribeToRoom(restAreaId, onJoined) {
+      const subscription = { restAreaId, onJoined };
+      subscriptions.add(subscription);
+      runInBackground(syncRoom(restAreaId));
+      return () => {
+        subscriptions.delete(subscription);
+        if (isSubscribed(restAreaId)) return;
+        clearTimeout(retryTimers.get(restAreaId));
+        runInBackground(emitRoomEvent('room:leave', restAreaId));
+      };
+    },
+
+    async reloadAllRooms() {
+      // A sync in flight would store its own `nextSince` afterwards, so the reset waits for it.
+      const restAreaIds = Object.keys(postStore.getState().rooms);
+      await Promise.all(restAreaIds.map((id) => enqueueTask(id, async () => setNextSince(id, null))));
+      await syncAllRooms();
+    },
+
+    loadOlderPosts: (restAreaId) =>
+      enqueueTask(restAreaId, async (signal) => {
+        const before = getOldestCreatedAt(restAreaId);
+        if (before === undefined || !postStore.getState().rooms[restAreaId]?.hasOlder) return;
+        prependPage(restAreaId, await fetchPage(restAreaId, { before }, signal));
+      }),
+
+    clearPosts() {
+      abortController.abort();
+      abortController = new AbortController();
+      postStore.setState(EMPTY_POST_DATA);
+    },
+  };
+}
