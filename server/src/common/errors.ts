@@ -1,4 +1,6 @@
 import { z } from '@hono/zod-openapi';
+import type { Logger } from './logger.js';
+import { SECOND_MS } from './time.js';
 
 const HTTP_STATUS_BY_CODE = {
   VALIDATION_FAILED: 400,
@@ -78,4 +80,22 @@ export function createValidationError({ issues: [issue] }: z.ZodError): ApiError
   const params: ErrorDetails & { code?: ErrorCode } = (issue?.code === 'custom' && issue.params) || {};
   const { code = 'VALIDATION_FAILED', ...details } = params;
   return new ApiError(code, `${field ?? 'input'}: ${issue?.message}`, { field, ...details });
+}
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw createValidationError(result.error);
+  return result.data;
+}
+
+export function createRateLimitError(limitDescription: string, retryAfterMs: number): ApiError {
+  const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND_MS));
+  return new ApiError('RATE_LIMITED', `exceeded the limit of ${limitDescription}`, { retryAfterSeconds });
+}
+
+/** Returns what the client may know about `error`, and logs it if the server is at fault. */
+export function toApiError(error: unknown, logger: Logger): ApiError {
+  const apiError = error instanceof ApiError ? error : new ApiError('INTERNAL_ERROR', 'internal server error');
+  if (apiError.httpStatus >= 500) logger.error({ err: error }, 'request failed');
+  return apiError;
 }

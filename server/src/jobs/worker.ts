@@ -1,0 +1,69 @@
+import { parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import { repeatUntilAborted } from '../common/repeat.js';
+import { DAY_MS, SECOND_MS } from '../common/time.js';
+import type { Services } from '../services.js';
+import { jobs } from './registry.js';
+import { createWorkerLogger } from './worker-logger.js';
+
+const CONCURRENCY = 4;
+const RESTART_DELAY_MS = SECOND_MS;
+
+export interface Worker {
+  /** Waits for the jobs that are running. */
+  stop(): Promise<void>;
+}
+
+export function createRunnerOptions(services: Services): RunnerOptions {
+  return {
+    connectionString: services.config.DATABASE_URL,
+    maxPoolSize: CONCURRENCY,
+    concurrency: CONCURRENCY,
+    noHandleSignals: true,
+    logger: createWorkerLogger(services.logger),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => job.run(services, payload)])),
+  };
+}
+
+async function runQueue(services: Services, signal: AbortSignal): Promise<void> {
+  // Occurrences missed during downtime collapse into one run, through the job key.
+  const cronItems = jobs.flatMap(({ name, cron }) =>
+    cron ? [{ task: name, match: cron, options: { backfillPeriod: DAY_MS, jobKey: `cron:${name}` } }] : [],
+  );
+  const runner = await run({ ...createRunnerOptions(services), parsedCronItems: parseCronItems(cronItems) });
+  let stopped: Promise<void> | undefined;
+  const stopRunner = (): void => {
+    stopped = runner.stop().catch((error: unknown) => services.logger.warn({ err: error }, 'job queue stop failed'));
+  };
+  if (signal.aborted) stopRunner();
+  signal.addEventListener('abort', stopRunner);
+  try {
+    await runner.promise;
+    await stopped;
+  } finally {
+    signal.removeEventListener('abort', stopRunner);
+  }
+}
+
+/** Runs queued, cron and interval jobs. The queue's runner exits on some database failures, and is then restarted. */
+export function startWorker(services: Services): Worker {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const repeat = (name: string, delayMs: number, work: () => Promise<void>): Promise<void> =>
+    repeatUntilAborted(work, {
+      delayMs,
+      signal,
+      onError: (error) => services.logger.error({ err: error, name }, 'background work failed'),
+    });
+
+  const loops = [
+    repeat('job-queue', RESTART_DELAY_MS, () => runQueue(services, signal)),
+    ...jobs.flatMap((job) => (job.intervalMs ? [repeat(job.name, job.intervalMs, () => job.run(services, {}))] : [])),
+  ];
+
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { getOnlyRow, type Queryable, type Transaction } from '../db/database.js';
+import type { PostReference } from './post.js';
+import type { NewPost } from './schemas.js';
+
+export const POST_REFERENCE_COLUMNS = 'p.id, p.rest_area_id AS "restAreaId", p.kind, p.photo_id AS "photoId"';
+
+interface PostToInsert extends Omit<NewPost, 'photoUrl'> {
+  restAreaId: string;
+  userId: string;
+  photoId: string | null;
+  createdAt: Date;
+}
+
+export async function lockRestAreaOfPost(tx: Transaction, postId: string): Promise<void> {
+  await tx.query(
+    'SELECT 1 FROM rest_areas WHERE id = (SELECT rest_area_id FROM posts WHERE id = $1) FOR NO KEY UPDATE',
+    [postId],
+  );
+}
+
+export async function insertPost(tx: Transaction, post: PostToInsert): Promise<PostReference> {
+  const { restAreaId, userId, kind, congestion, openState, text = '', photoId, idempotencyKey, createdAt } = post;
+  const result = await tx.query<PostReference>(
+    `INSERT INTO posts AS p
+       (rest_area_id, user_id, kind, congestion, open_state, text, photo_id, idempotency_key, created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9)
+     RETURNING ${POST_REFERENCE_COLUMNS}`,
+    [restAreaId, userId, kind, congestion, openState, text, photoId, idempotencyKey, createdAt],
+  );
+  return getOnlyRow(result);
+}
+
+/** Gives the posts consecutive milliseconds, starting at `firstTimestamp`. */
+export async function setUpdatedAt(tx: Transaction, postIds: string[], firstTimestamp: Date): Promise<void> {
+  await tx.query(
+    `UPDATE posts p SET updated_at = $2::timestamptz + (changed.position - 1) * interval '1 ms'
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS changed (id, position) WHERE p.id = changed.id`,
+    [postIds, firstTimestamp],
+  );
+}
+
+export async function setPostText(tx: Transaction, postId: string, text: string): Promise<void> {
+  await tx.query('UPDATE posts SET text = $2, is_edited = true WHERE id = $1', [postId, text]);
+}
+
+export async function setReviewState(tx: Transaction, postId: string, state: 'visible' | 'underReview'): Promise<void> {
+  await tx.query('UPDATE posts SET state = $2 WHERE id = $1', [postId, state]);
+}
+
+/** Erases the text, and returns the posts that were not deleted before. The photo stays for open reports. */
+export async function markPostsDeleted(tx: Transaction, postIds: string[]): Promise<PostReference[]> {
+  const { rows } = await tx.query<PostReference>(
+    `UPDATE posts p SET state = 'deleted', text = '' WHERE id = ANY($1) AND state <> 'deleted'
+     RETURNING ${POST_REFERENCE_COLUMNS}`,
+    [postIds],
+  );
+  return rows;
+}
+
+export async function listPostIdsCreatedAfter(db: Queryable, userId: string, time: Date): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>('SELECT id FROM posts WHERE user_id = $1 AND created_at > $2', [
+    userId,
+    time,
+  ]);
+  return rows.map(({ id }) => id);
+}
+
+/** Detaches the author and the photos. Returns the posts as they were, oldest first. */
+export async function anonymizePosts(
+  tx: Transaction,
+  userId: string,
+): Promise<(PostReference & { hasText: boolean })[]> {
+  const { rows } = await tx.query<PostReference & { hasText: boolean }>(
+    `SELECT ${POST_REFERENCE_COLUMNS}, p.text <> '' AS "hasText" FROM posts p WHERE user_id = $1 ORDER BY created_at`,
+    [userId],
+  );
+  await tx.query('UPDATE posts SET user_id = NULL, photo_id = NULL WHERE user_id = $1', [userId]);
+  return rows;
+}
+
+export async function insertLike(tx: Transaction, userId: string, postId: string, createdAt: Date): Promise<void> {
+  await tx.query(
+    `WITH inserted AS (INSERT INTO likes (user_id, post_id, created_at) VALUES ($1, $2, $3) RETURNING post_id)
+     UPDATE posts SET like_count = like_count + 1 FROM inserted WHERE id = inserted.post_id`,
+    [userId, postId, createdAt],
+  );
+}
+
+export async function deleteLike(tx: Transaction, userId: string, postId: string): Promise<void> {
+  await tx.query(
+    `WITH deleted AS (DELETE FROM likes WHERE user_id = $1 AND post_id = $2 RETURNING post_id)
+     UPDATE posts SET like_count = like_count - 1 FROM deleted WHERE id = deleted.post_id`,
+    [userId, postId],
+  );
+}
+
+export async function insertHide(db: Queryable, userId: string, postId: string): Promise<void> {
+  await db.query('INSERT INTO hides (user_id, post_id) VALUES ($1, $2) ON CONFLICT DO NOTHING', [userId, postId]);
+}
+
+export async function deleteHide(db: Queryable, userId: string, postId: string): Promise<void> {
+  await db.query('DELETE FROM hides WHERE user_id = $1 AND post_id = $2', [userId, postId]);
+}

@@ -1,0 +1,34 @@
+import type { Transaction } from '../db/database.js';
+
+export const EVENT_CHANNEL = 'aiteru_events';
+
+export interface PostEvent {
+  type: 'postCreated' | 'postUpdated' | 'postCountsChanged';
+  restAreaId: string;
+  postId: string;
+}
+
+export interface CommentEvent {
+  type: 'commentCreated' | 'commentUpdated';
+  restAreaId: string;
+  commentId: string;
+}
+
+export interface RestAreaEvent {
+  type: 'restAreaChanged';
+  restAreaId: string;
+}
+
+export type ContentEvent = PostEvent | CommentEvent | RestAreaEvent;
+
+/** What one process tells all processes, itself included. Events carry ids only; each process loads the rows. */
+export type ChangeEvent =
+  | ContentEvent
+  | { type: 'accountChanged'; userId: string }
+  | { type: 'sessionRevoked'; userId: string; sessionId: string };
+
+/** PostgreSQL delivers the events if the transaction commits, and in commit order. */
+export async function publishEvents(tx: Transaction, events: ChangeEvent[]): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await tx.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload', [EVENT_CHANNEL, payloads]);
+}

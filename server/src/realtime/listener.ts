@@ -1,0 +1,86 @@
+import pg from 'pg';
+import type { Logger } from '../common/logger.js';
+import { SECOND_MS } from '../common/time.js';
+import { EVENT_CHANNEL, type ChangeEvent } from './events.js';
+
+const RECONNECT_DELAY_MS = 500;
+/** A connection that dies silently delivers no error, so the listener probes it. */
+const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
+const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
+
+interface ListenerOptions {
+  databaseUrl: string;
+  logger: Logger;
+  onEvent(event: ChangeEvent): void;
+  onDisconnect(): void;
+  /** The events since `onDisconnect` are lost. If this rejects, the listener connects again. */
+  onReconnect(): Promise<void>;
+}
+
+export interface Listener {
+  /** Goes through `onDisconnect` and `onReconnect`, for a caller that has failed to handle an event. */
+  reset(cause: unknown): void;
+  stop(): Promise<void>;
+}
+
+/** Holds the LISTEN connection of this process. Rejects if the first attempt to connect fails. */
+export async function startListener(options: ListenerOptions): Promise<Listener> {
+  const { databaseUrl, logger } = options;
+  let currentClient: pg.Client | undefined;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+
+  function reset(client: pg.Client | undefined, cause: unknown): void {
+    if (!client || client !== currentClient) return;
+    currentClient = undefined;
+    logger.warn({ err: cause }, 'event listener disconnected');
+    options.onDisconnect();
+    void client.end();
+    reconnectTimer = setTimeout(() => void reconnect(), RECONNECT_DELAY_MS);
+  }
+
+  function createClient(): pg.Client {
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      application_name: 'aiteru-listener',
+      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
+    });
+    client.on('error', (error) => reset(client, error));
+    client.on('notification', ({ payload = '' }) => options.onEvent(JSON.parse(payload) as ChangeEvent));
+    currentClient = client;
+    return client;
+  }
+
+  async function listen(client: pg.Client): Promise<void> {
+    await client.connect();
+    await client.query(`LISTEN ${EVENT_CHANNEL}`);
+  }
+
+  async function reconnect(): Promise<void> {
+    const client = createClient();
+    try {
+      await listen(client);
+      await options.onReconnect();
+      logger.info('event listener reconnected');
+    } catch (error) {
+      reset(client, error);
+    }
+  }
+
+  await listen(createClient());
+  const heartbeatTimer = setInterval(() => {
+    const client = currentClient;
+    client?.query('SELECT 1').catch((error: unknown) => reset(client, error));
+  }, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    reset: (cause) => reset(currentClient, cause),
+    async stop() {
+      clearInterval(heartbeatTimer);
+      clearTimeout(reconnectTimer);
+      const client = currentClient;
+      currentClient = undefined;
+      await client?.end();
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Transaction } from '../db/database.js';
+import { publishEvents } from '../realtime/events.js';
+import type { Services } from '../services.js';
+import {
+  listRestAreaIdsWithWeightChange,
+  lockRestArea,
+  reserveChangeTimestamps,
+  swapAnnouncedStatus,
+} from './change-queries.js';
+import { selectStatusReports } from './queries.js';
+import type { Status } from './schemas.js';
+import { deriveStatus } from './status.js';
+
+export interface StatusTransition {
+  restAreaId: string;
+  previousStatus: Status;
+  status: Status;
+  changedAt: Date;
+}
+
+/**
+ * Every change of a derived status passes through here exactly once across all processes, inside the transaction of
+ * its cause (a post, moderation or time), which holds the rest area's lock.
+ */
+function handleStatusTransition(services: Services, tx: Transaction, transition: StatusTransition): Promise<void> {
+  tx.afterCommit(() => services.logger.info(transition, 'status changed'));
+  return Promise.resolve();
+}
+
+/**
+ * Call after a write that can alter the rest area's list item, with a change timestamp from the same transaction.
+ * Deriving at that timestamp keeps the transitions in order even if the clocks of two processes differ.
+ */
+export async function recordRestAreaChange(
+  services: Services,
+  tx: Transaction,
+  restAreaId: string,
+  changedAt: Date,
+): Promise<void> {
+  const derived = deriveStatus(await selectStatusReports(tx, [restAreaId], changedAt), changedAt);
+  const previousStatus = await swapAnnouncedStatus(tx, restAreaId, derived);
+  if (derived.status !== previousStatus) {
+    await handleStatusTransition(services, tx, { restAreaId, previousStatus, status: derived.status, changedAt });
+  }
+  await publishEvents(tx, [{ type: 'restAreaChanged', restAreaId }]);
+  // The notification can arrive after the response, and the writer's next read must already see the change.
+  tx.afterCommit(() => services.restAreaCache.invalidate());
+}
+
+/** Records a change that involves no post, and therefore has no change timestamp yet. */
+export async function refreshRestArea(services: Services, tx: Transaction, restAreaId: string): Promise<void> {
+  const changedAt = await reserveChangeTimestamps(tx, restAreaId, services.clock.now());
+  await recordRestAreaChange(services, tx, restAreaId, changedAt);
+}
+
+export async function announceWeightChanges(services: Services): Promise<void> {
+  const now = services.clock.now();
+  for (const restAreaId of await listRestAreaIdsWithWeightChange(services.db, now)) {
+    await services.db.runTransaction(async (tx) => {
+      // Another process may have announced this change since the unlocked read.
+      const nextWeightChangeAt = (await lockRestArea(tx, restAreaId))?.nextWeightChangeAt;
+      if (nextWeightChangeAt && nextWeightChangeAt <= now) await refreshRestArea(services, tx, restAreaId);
+    });
+  }
+}

@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { createApp, type App } from './app.js';
+import { OperatorError, waitForShutdownSignal } from './common/process.js';
+import { SECOND_MS } from './common/time.js';
+import { startWorker } from './jobs/worker.js';
+import { startRealtime } from './realtime/realtime.js';
+import type { Services } from './services.js';
+
+/** Longer than the idle timeout of common reverse proxies, so that the proxy is the side that closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 20;
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests and socket events in flight. The database stays open. */
+  stop(): Promise<void>;
+}
+
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  // close() alone leaves a keep-alive connection open if it becomes idle afterwards.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
+}
+
+/** Serves HTTP and Socket.IO. It runs no jobs. */
+export async function startServer(services: Services, app: App = createApp(services)): Promise<RunningServer> {
+  const handleRequest = getRequestListener(app.fetch);
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    (request, response) => void handleRequest(request, response),
+  );
+  const realtime = await startRealtime(services, httpServer);
+
+  const { PORT } = services.config;
+  await once(httpServer.listen(PORT), 'listening').catch((error: Error) => {
+    throw new OperatorError(`Cannot listen on PORT ${PORT} (${error.message}).`);
+  });
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([closeHttpServer(httpServer), realtime.stop()]);
+    },
+  };
+}
+
+/** Runs the server and the job worker until SIGINT or SIGTERM, and then shuts down gracefully. */
+export async function runServer(services: Services, app?: App): Promise<void> {
+  const server = await startServer(services, app);
+  const worker = startWorker(services);
+  services.logger.info({ port: server.port }, 'listening');
+
+  await waitForShutdownSignal(services.logger);
+  await Promise.all([server.stop(), worker.stop()]);
+  await services.db.close();
+}

@@ -1,0 +1,35 @@
+import type { IdTokenVerifier } from './auth/id-token-verifier.js';
+import type { Logger } from './common/logger.js';
+import type { Clock } from './common/time.js';
+import type { ServerConfig } from './config.js';
+import { createDatabase, type Database } from './db/database.js';
+import { createAddressLimiter, type AddressLimiter } from './http/address-limiter.js';
+import type { MediaStore } from './media/media-store.js';
+import { createRestAreaCache, type RestAreaCache } from './rest-areas/cache.js';
+
+/** What each entry point chooses: real adapters in production, stand-ins in development and tests. */
+export interface Adapters {
+  clock: Clock;
+  logger: Logger;
+  idTokenVerifier: IdTokenVerifier;
+  mediaStore: MediaStore;
+}
+
+/** The dependencies of routes, socket handlers and jobs. A process has one instance. */
+export interface Services extends Adapters {
+  config: ServerConfig;
+  db: Database;
+  restAreaCache: RestAreaCache;
+  addressLimiter: AddressLimiter;
+}
+
+export function createServices(config: ServerConfig, adapters: Adapters): Services {
+  const db = createDatabase(config.DATABASE_URL, adapters.logger, config.DATABASE_POOL_SIZE);
+  return {
+    ...adapters,
+    config,
+    db,
+    restAreaCache: createRestAreaCache(db, adapters.clock),
+    addressLimiter: createAddressLimiter(config),
+  };
+}

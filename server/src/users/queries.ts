@@ -1,0 +1,101 @@
+import { getOnlyRow, type Queryable, type Transaction } from '../db/database.js';
+import type { ContentFilters, Language, ProfileCounts } from './schemas.js';
+import type { AuthorRecord, UserRecord } from './user.js';
+
+interface NewUser {
+  id: string;
+  googleSubject: string;
+  nickname: string;
+  language: Language;
+  createdAt: Date;
+}
+
+const SELECT_USER = `
+  SELECT id, nickname, avatar_id AS "avatarId", role, language, restricted_until AS "restrictedUntil",
+    is_permanently_restricted AS "isPermanentlyRestricted", premium_until AS "premiumUntil",
+    subscription_ends_at AS "subscriptionEndsAt", next_reward_at AS "nextRewardAt", created_at AS "createdAt"
+  FROM users WHERE id = $1 AND deleted_at IS NULL`;
+
+/** An SQL expression for the `AuthorRecord` of the user in `idColumn`; NULL for a deleted account. */
+export function selectAuthor(idColumn: string): string {
+  return `(SELECT json_build_object('id', author.id, 'nickname', author.nickname, 'avatarId', author.avatar_id)
+           FROM users author WHERE author.id = ${idColumn} AND author.deleted_at IS NULL)`;
+}
+
+export async function findUser(db: Queryable, userId: string): Promise<UserRecord | undefined> {
+  const { rows } = await db.query<UserRecord>(SELECT_USER, [userId]);
+  return rows[0];
+}
+
+export async function lockUser(tx: Transaction, userId: string): Promise<UserRecord | undefined> {
+  const { rows } = await tx.query<UserRecord>(`${SELECT_USER} FOR NO KEY UPDATE`, [userId]);
+  return rows[0];
+}
+
+/** Returns the id of the subject's account, which is `user.id` if the account is new. Locks the row either way. */
+export async function upsertUser(db: Queryable, user: NewUser): Promise<string> {
+  const result = await db.query<{ id: string }>(
+    `INSERT INTO users (id, google_subject, nickname, language, created_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (google_subject) WHERE google_subject IS NOT NULL DO UPDATE SET nickname = users.nickname
+     RETURNING id`,
+    [user.id, user.googleSubject, user.nickname, user.language, user.createdAt],
+  );
+  return getOnlyRow(result).id;
+}
+
+export async function saveProfile(db: Queryable, user: UserRecord): Promise<void> {
+  await db.query('UPDATE users SET nickname = $2, avatar_id = $3, language = $4 WHERE id = $1', [
+    user.id,
+    user.nickname,
+    user.avatarId,
+    user.language,
+  ]);
+}
+
+export async function selectContentFilters(db: Queryable, userId: string): Promise<ContentFilters> {
+  const result = await db.query<ContentFilters>(
+    `SELECT
+       ARRAY(SELECT post_id FROM hides WHERE user_id = $1) AS "hiddenPostIds",
+       ARRAY(SELECT comment_id FROM reports WHERE reporter_id = $1 AND comment_id IS NOT NULL) AS "hiddenCommentIds",
+       ARRAY(SELECT blocked_user_id FROM blocks WHERE user_id = $1) AS "blockedUserIds"`,
+    [userId],
+  );
+  return getOnlyRow(result);
+}
+
+export async function selectProfileCounts(db: Queryable, userId: string, isAdmin: boolean): Promise<ProfileCounts> {
+  const result = await db.query<ProfileCounts>(
+    `SELECT
+       (SELECT count(*)::int FROM posts WHERE user_id = $1 AND state <> 'deleted') AS "postCount",
+       (SELECT count(*)::int FROM hides h JOIN posts p ON p.id = h.post_id
+        WHERE h.user_id = $1 AND p.state <> 'deleted') AS "hiddenPostCount",
+       (SELECT count(*)::int FROM blocks WHERE user_id = $1) AS "blockedUserCount",
+       CASE WHEN $2 THEN (SELECT count(DISTINCT target_id)::int FROM reports WHERE status = 'open')
+       END AS "reportQueueCount"`,
+    [userId, isAdmin],
+  );
+  return getOnlyRow(result);
+}
+
+export async function selectBlockedUsers(db: Queryable, userId: string): Promise<AuthorRecord[]> {
+  const { rows } = await db.query<AuthorRecord>(
+    `SELECT u.id, u.nickname, u.avatar_id AS "avatarId"
+     FROM blocks b JOIN users u ON u.id = b.blocked_user_id
+     WHERE b.user_id = $1 AND u.deleted_at IS NULL
+     ORDER BY b.created_at DESC`,
+    [userId],
+  );
+  return rows;
+}
+
+export async function insertBlock(db: Queryable, userId: string, blockedUserId: string, now: Date): Promise<void> {
+  await db.query(
+    'INSERT INTO blocks (user_id, blocked_user_id, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [userId, blockedUserId, now],
+  );
+}
+
+export async function deleteBlock(db: Queryable, userId: string, blockedUserId: string): Promise<void> {
+  await db.query('DELETE FROM blocks WHERE user_id = $1 AND blocked_user_id = $2', [userId, blockedUserId]);
+}

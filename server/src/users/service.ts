@@ -1,0 +1,81 @@
+import type { Viewer } from '../auth/viewer.js';
+import { ApiError, createNotFoundError } from '../common/errors.js';
+import type { Transaction } from '../db/database.js';
+import { attachUpload } from '../media/attachment.js';
+import type { Services } from '../services.js';
+import {
+  deleteBlock,
+  findUser,
+  insertBlock,
+  lockUser,
+  saveProfile,
+  selectBlockedUsers,
+  selectContentFilters,
+  selectProfileCounts,
+} from './queries.js';
+import type { Author, ContentFilters, ProfileCounts, ProfileUpdate, User } from './schemas.js';
+import { assertNotRestricted, toAuthor, toUser, type UserRecord } from './user.js';
+
+/** The account can be deleted between the authentication of a request and its queries. */
+function requireAccount(user: UserRecord | undefined): UserRecord {
+  if (!user) throw new ApiError('UNAUTHENTICATED', 'the account has been deleted');
+  return user;
+}
+
+/** Serializes the writes of the acting member. Take this lock first. */
+export async function lockMember(tx: Transaction, userId: string): Promise<UserRecord> {
+  return requireAccount(await lockUser(tx, userId));
+}
+
+export async function lockUnrestrictedMember(tx: Transaction, userId: string, now: Date): Promise<void> {
+  assertNotRestricted(await lockMember(tx, userId), now);
+}
+
+export async function getProfile({ db, clock }: Services, member: Viewer): Promise<User> {
+  return toUser(requireAccount(await findUser(db, member.userId)), clock.now());
+}
+
+export function updateProfile({ db, clock }: Services, member: Viewer, update: ProfileUpdate): Promise<User> {
+  return db.runTransaction(async (tx) => {
+    const now = clock.now();
+    const user = await lockMember(tx, member.userId);
+    const { nickname = user.nickname, language = user.language, avatarUrl } = update;
+
+    let { avatarId } = user;
+    if (avatarUrl === null) {
+      avatarId = null;
+    } else if (avatarUrl !== undefined && avatarUrl !== toAuthor(user).avatarUrl) {
+      assertNotRestricted(user, now);
+      avatarId = await attachUpload(tx, { url: avatarUrl, ownerId: user.id, field: 'avatarUrl', now });
+    }
+
+    const updatedUser = { ...user, nickname, language, avatarId };
+    await saveProfile(tx, updatedUser);
+    return toUser(updatedUser, now);
+  });
+}
+
+export function getContentFilters({ db }: Services, member: Viewer): Promise<ContentFilters> {
+  return selectContentFilters(db, member.userId);
+}
+
+export function getProfileCounts({ db }: Services, member: Viewer): Promise<ProfileCounts> {
+  return selectProfileCounts(db, member.userId, member.role === 'admin');
+}
+
+export async function listBlockedUsers({ db }: Services, member: Viewer): Promise<Author[]> {
+  return (await selectBlockedUsers(db, member.userId)).map(toAuthor);
+}
+
+export async function blockUser({ db, clock }: Services, member: Viewer, userId: string): Promise<void> {
+  if (userId === member.userId) throw new ApiError('FORBIDDEN', 'a member cannot block their own account');
+  await db.runTransaction(async (tx) => {
+    await lockMember(tx, member.userId);
+    if (!(await findUser(tx, userId))) throw createNotFoundError('user', userId);
+    await insertBlock(tx, member.userId, userId, clock.now());
+  });
+}
+
+export function unblockUser({ db }: Services, member: Viewer, userId: string): Promise<void> {
+  return deleteBlock(db, member.userId, userId);
+}
