@@ -13,6 +13,8 @@ import { createOverlayStore, type OverlayStore } from '@/stores/overlayStore';
 import { createPostCache, type PostCache } from '@/stores/postCache';
 import { createPostStore, type PostStore } from '@/stores/postStore';
 import { createPostSync, type PostSync } from '@/stores/postSync';
+import { createPurchaseStore, type PurchaseStore } from '@/stores/purchaseStore';
+import { createPushStore, type PushStore } from '@/stores/pushStore';
 import { createRestAreaStore, type RestAreaStore } from '@/stores/restAreaStore';
 import { createSessionActions, type SessionActions } from '@/stores/sessionActions';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
@@ -35,6 +37,8 @@ export interface Runtime {
   filterStore: FilterStore;
   overlayStore: OverlayStore;
   postStore: PostStore;
+  purchaseStore: PurchaseStore;
+  pushStore: PushStore;
   restAreaStore: RestAreaStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
@@ -107,6 +111,8 @@ export function createRuntime(services: AppServices): Runtime {
     filterStore: createFilterStore(api, sessionStore),
     overlayStore: createOverlayStore(),
     postStore,
+    purchaseStore: createPurchaseStore({ api, sessionStore, sessionActions }),
+    pushStore: createPushStore(api, services.pushGateway, sessionStore),
     restAreaStore,
     sessionStore,
     settingsStore: createSettingsStore(),

@@ -10,8 +10,8 @@ const CLOCK_TICK_MS = 10 * SECOND_MS;
 
 /** Reads everything that the device has stored. The first screen renders from this, before any request. */
 export async function restoreRuntime(runtime: Runtime): Promise<void> {
-  const { settingsStore, restAreaStore, draftStore, filterStore } = runtime;
-  const persistedStores = [settingsStore, restAreaStore, draftStore, filterStore];
+  const { settingsStore, restAreaStore, draftStore, filterStore, purchaseStore } = runtime;
+  const persistedStores = [settingsStore, restAreaStore, draftStore, filterStore, purchaseStore];
   await Promise.all([
     runtime.sessionActions.restoreSession().then(runtime.postCache.restoreRooms),
     ...persistedStores.map((store) => store.persist.rehydrate()),
@@ -25,6 +25,7 @@ function syncWithServer(runtime: Runtime): void {
   runInBackground(sessionActions.refreshUser());
   runInBackground(sessionActions.revokePendingTokens());
   runInBackground(filterStore.getState().loadFilters());
+  runInBackground(runtime.pushStore.getState().syncPushToken());
   runInBackground(queryClient.invalidateQueries());
 }
 

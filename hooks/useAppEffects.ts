@@ -6,6 +6,8 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/context/RuntimeContext';
 import { resolveLanguage } from '@/stores/settingsStore';
 
+import { usePremiumSync } from './usePremiumSync';
+import { usePushAlerts } from './usePushAlerts';
 import { useTheme } from './useTheme';
 import { useUser } from './useUser';
 
@@ -28,4 +30,6 @@ export function useAppEffects(): void {
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => void SystemUI.setBackgroundColorAsync(background), [background]);
   useLanguageSync();
+  usePremiumSync();
+  usePushAlerts();
 }

@@ -56,6 +56,13 @@ const lightColors = {
     inverse: { background: '#292966', label: '#FFFFFF' },
     neutral: { background: '#E9EAF6', label: '#5A5B85' },
   },
+  /** Calendar days, indexed like `levelColors`. */
+  levelTones: [
+    { background: '#E3F9EC', label: '#0B6B3A' },
+    { background: '#B6ECCF', label: '#095C32' },
+    { background: '#FFE9B8', label: '#7A4A00' },
+    { background: '#FFD0CC', label: '#A0151B' },
+  ] as [Tone, Tone, Tone, Tone],
 };
 
 export type Colors = typeof lightColors;
@@ -85,6 +92,12 @@ const darkColors: Colors = {
     inverse: { background: '#F1F2FF', label: '#1B1B45' },
     neutral: { background: '#31326B', label: '#C3C5EA' },
   },
+  levelTones: [
+    { background: '#1B3A42', label: '#8CF5BC' },
+    { background: '#14603F', label: '#C2FBDC' },
+    { background: '#63490D', label: '#FFDF99' },
+    { background: '#7A2435', label: '#FFCFCC' },
+  ],
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

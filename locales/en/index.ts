@@ -1,3 +1,4 @@
+import { alerts } from './alerts';
 import { chat } from './chat';
 import { comments } from './comments';
 import { common } from './common';
@@ -5,11 +6,14 @@ import { errors } from './errors';
 import { forms } from './forms';
 import { photos } from './photos';
 import { posts } from './posts';
+import { predictions } from './predictions';
+import { premium } from './premium';
 import { profile } from './profile';
 import { status } from './status';
 import { time } from './time';
 
 export const en = {
+  alerts,
   chat,
   comments,
   common,
@@ -17,6 +21,8 @@ export const en = {
   forms,
   photos,
   posts,
+  predictions,
+  premium,
   profile,
   status,
   time,

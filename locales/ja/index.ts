@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import type { JapaneseCatalog } from '../types';
+import { alerts } from './alerts';
 import { chat } from './chat';
 import { comments } from './comments';
 import { common } from './common';
@@ -7,11 +8,14 @@ import { errors } from './errors';
 import { forms } from './forms';
 import { photos } from './photos';
 import { posts } from './posts';
+import { predictions } from './predictions';
+import { premium } from './premium';
 import { profile } from './profile';
 import { status } from './status';
 import { time } from './time';
 
 export const ja: JapaneseCatalog<typeof en> = {
+  alerts,
   chat,
   comments,
   common,
@@ -19,6 +23,8 @@ export const ja: JapaneseCatalog<typeof en> = {
   forms,
   photos,
   posts,
+  predictions,
+  premium,
   profile,
   status,
   time,

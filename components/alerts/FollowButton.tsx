@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RestArea } from '@/api/generated';
+import { HeaderButton } from '@/components/common/HeaderButton';
+import { useFollowToggle } from '@/hooks/useFollowToggle';
+
+interface FollowButtonProps {
+  restArea: RestArea;
+}
+
+export function FollowButton({ restArea }: FollowButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { isFollowing, toggleFollow } = useFollowToggle(restArea);
+  return (
+    <HeaderButton
+      icon={isFollowing ? 'notifications' : 'notifications-outline'}
+      label={t(isFollowing ? 'alerts.follow.following' : 'alerts.follow.action')}
+      onPress={toggleFollow}
+    />
+  );
+}

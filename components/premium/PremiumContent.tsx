@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useIsOffline } from '@/hooks/useConnection';
+import { useIsPremium, useSubscriptionOffer } from '@/hooks/usePremium';
+import { usePremiumActions, type PremiumAction } from '@/hooks/usePremiumActions';
+import { useUser } from '@/hooks/useUser';
+
+import { BenefitsCard } from './BenefitsCard';
+import { PremiumStatusCard } from './PremiumStatusCard';
+import { RewardAdOption } from './RewardAdOption';
+import { SubscribeOption } from './SubscribeOption';
+
+interface PremiumContentProps {
+  /** The main action once premium applies, for a screen that a locked feature opened. */
+  returnAction?: { label: string; onPress: () => void };
+}
+
+export function PremiumContent({ returnAction }: PremiumContentProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isSubscriber = useUser()?.subscriptionActive === true;
+  const canReturn = useIsPremium() && returnAction !== undefined;
+  const hasStore = useSubscriptionOffer().data !== null;
+  const { runningAction, hasPendingClaim, runAction } = usePremiumActions();
+
+  function getButtonProps(action: PremiumAction): { isLoading: boolean; disabled: boolean; onPress: () => void } {
+    return {
+      isLoading: runningAction === action,
+      disabled: isOffline || hasPendingClaim || runningAction !== null,
+      onPress: () => runAction(action),
+    };
+  }
+
+  return (
+    <>
+      {hasPendingClaim && runningAction === null && (
+        <Notice
+          icon="time"
+          message={t('premium.outcomes.pending')}
+          action={{ label: t('common.retry'), onPress: () => runAction('confirm') }}
+        />
+      )}
+      <PremiumStatusCard />
+      {canReturn && <Button {...returnAction} />}
+      <BenefitsCard />
+      {!isSubscriber && (
+        <>
+          <SubscribeOption isPrimary={!canReturn} {...getButtonProps('subscribe')} />
+          <RewardAdOption {...getButtonProps('watchAd')} />
+          {hasStore && (
+            <Button label={t('premium.restore.action')} variant="plain" size="compact" {...getButtonProps('restore')} />
+          )}
+        </>
+      )}
+    </>
+  );
+}

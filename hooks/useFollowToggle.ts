@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Follow, FollowUpdate, RestArea } from '@/api/generated';
+import { useRuntime } from '@/context/RuntimeContext';
+
+import { useFollows } from './useFollows';
+import { useRestAreaLabels } from './useRestArea';
+import { useToast } from './useToast';
+import { useRequireMember } from './useUser';
+
+interface FollowToggle {
+  isFollowing: boolean;
+  toggleFollow: () => void;
+}
+
+export function useFollowToggle(restArea: RestArea): FollowToggle {
+  const { t } = useTranslation();
+  const { services, pushStore, runInBackground } = useRuntime();
+  const { showToast } = useToast();
+  const { name } = useRestAreaLabels(restArea);
+  const requireMember = useRequireMember();
+  const { data: follows, update } = useFollows();
+  const restAreaId = restArea.id;
+  const follow = follows?.find((candidate) => candidate.restAreaId === restAreaId);
+
+  /** Says whether alerts will really arrive. */
+  function showFollowToast(isPaused: boolean): void {
+    if (pushStore.getState().permission !== 'granted') {
+      const action = {
+        label: t('common.openSettings'),
+        onPress: () => runInBackground(services.systemSettings.open()),
+      };
+      showToast({ type: 'info', message: t('alerts.follow.withoutPermission', { name }), action });
+    } else if (isPaused) {
+      const action = { label: t('common.tabs.premium'), onPress: () => router.navigate('/premium') };
+      showToast({ type: 'info', message: t('alerts.follow.paused', { name }), action });
+    } else {
+      showToast({ type: 'success', message: t('alerts.follow.followed', { name }) });
+    }
+  }
+
+  function handleFollowed(savedFollow: Follow | null): void {
+    const permissionRequest = pushStore.getState().requestPermission();
+    runInBackground(permissionRequest.finally(() => showFollowToast(savedFollow?.isPaused === true)));
+  }
+
+  function unfollow({ notifyFull, notifyOpen }: FollowUpdate): void {
+    const undo = (): void => update({ restAreaId, toggles: { notifyFull, notifyOpen } });
+    const action = { label: t('common.undo'), onPress: undo };
+    showToast({ type: 'info', message: t('alerts.follow.unfollowed', { name }), action });
+    update({ restAreaId, toggles: null });
+  }
+
+  return {
+    isFollowing: follow !== undefined,
+    toggleFollow: () =>
+      follow ? unfollow(follow) : requireMember(() => update({ restAreaId, toggles: {} }, handleFollowed)),
+  };
+}

@@ -1,0 +1,97 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { User } from '@/api/generated';
+import { useRuntime } from '@/context/RuntimeContext';
+import { getRemainingMs } from '@/lib/premium';
+import { formatDuration } from '@/lib/time';
+import { isClaimRefusal, type PremiumClaim } from '@/stores/purchaseStore';
+import type { Toast } from '@/stores/toastStore';
+
+import { useToast } from './useToast';
+import { useRequireMember, useUser } from './useUser';
+
+export type PremiumAction = 'subscribe' | 'restore' | 'watchAd' | 'confirm';
+
+interface PremiumActions {
+  runningAction: PremiumAction | null;
+  /** True when a purchase or a watched ad still awaits the server. The action `confirm` sends it again. */
+  hasPendingClaim: boolean;
+  /** Sends a guest to Sign in first, and reports the outcome in a toast. */
+  runAction: (action: PremiumAction) => void;
+}
+
+export function usePremiumActions(): PremiumActions {
+  const { t } = useTranslation();
+  const { api, services, clockStore, purchaseStore, sessionActions, sessionStore } = useRuntime();
+  const { billing, rewardAds } = services;
+  const { showToast, showError } = useToast();
+  const requireMember = useRequireMember();
+  const userId = useUser()?.id;
+  const hasPendingClaim = useStore(purchaseStore, (state) =>
+    state.pendingClaims.some((claim) => claim.userId === userId),
+  );
+
+  async function confirm(): Promise<Toast> {
+    await purchaseStore.getState().submitClaims();
+    return { type: 'success', message: t('premium.outcomes.activated') };
+  }
+
+  async function submitClaim(claim: PremiumClaim): Promise<Toast | null> {
+    purchaseStore.getState().addClaim(claim);
+    // A claim that was not refused stays pending, which the screen shows.
+    return confirm().catch((error) => (isClaimRefusal(error) ? Promise.reject(error) : null));
+  }
+
+  async function subscribe(user: User): Promise<Toast | null> {
+    const result = await billing.purchase();
+    if (result.type === 'purchased')
+      return submitClaim({ userId: user.id, type: 'subscription', proof: result.receipt });
+    return { type: result.type === 'cancelled' ? 'info' : 'error', message: t(`premium.purchase.${result.type}`) };
+  }
+
+  async function restore(): Promise<Toast> {
+    const result = await billing.restore();
+    if (result.type !== 'restored') {
+      return { type: result.type === 'notFound' ? 'info' : 'error', message: t(`premium.restore.${result.type}`) };
+    }
+    sessionActions.applyUser((await api.createPurchase({ body: { receipt: result.receipt, isRestore: true } })).data);
+    return { type: 'success', message: t('premium.restore.restored') };
+  }
+
+  async function watchAd(user: User): Promise<Toast | null> {
+    const waitMs = getRemainingMs(user.nextRewardAt, clockStore.getState().nowMs);
+    if (waitMs > 0) return { type: 'info', message: t('errors.REWARD_COOLDOWN', { wait: formatDuration(waitMs, t) }) };
+    if (!(await rewardAds.load(user.id))) return { type: 'error', message: t('premium.ad.noAd') };
+
+    const result = await rewardAds.show();
+    if (result.type === 'rewarded')
+      return submitClaim({ userId: user.id, type: 'rewardPass', proof: result.rewardToken });
+    return { type: result.type === 'cancelled' ? 'info' : 'error', message: t(`premium.ad.${result.type}`) };
+  }
+
+  async function performAction(action: PremiumAction): Promise<Toast | null> {
+    if (action === 'confirm') return confirm();
+    if (action === 'restore') return restore();
+
+    // Nobody should pay or watch an ad for nothing, and another phone may have changed the account.
+    await sessionActions.refreshUser();
+    const { user } = sessionStore.getState();
+    if (user === null) return null;
+    if (user.subscriptionActive) return { type: 'info', message: t('premium.outcomes.alreadySubscribed') };
+    return action === 'subscribe' ? subscribe(user) : watchAd(user);
+  }
+
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: performAction,
+    onSuccess: (toast) => toast && showToast(toast),
+    onError: (error) => showError(error),
+  });
+
+  return {
+    runningAction: isPending ? variables : null,
+    hasPendingClaim,
+    runAction: (action) => requireMember(() => mutate(action)),
+  };
+}
