@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { WelcomeGate } from '@/components/auth/WelcomeGate';
 import { OverlayHost } from '@/components/common/OverlayHost';
 import { ToastHost } from '@/components/common/ToastHost';
 import { useAppEffects } from '@/hooks/useAppEffects';
@@ -18,11 +19,14 @@ export default function RootLayout(): ReactElement {
   return (
     <>
       <StatusBar style="light" />
-      <OverlayHost>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
-      </OverlayHost>
+      <WelcomeGate>
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(auth)/sign-in" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+        </OverlayHost>
+      </WelcomeGate>
       <ToastHost />
     </>
   );

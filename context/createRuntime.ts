@@ -15,6 +15,7 @@ import { createPostStore, type PostStore } from '@/stores/postStore';
 import { createPostSync, type PostSync } from '@/stores/postSync';
 import { createPurchaseStore, type PurchaseStore } from '@/stores/purchaseStore';
 import { createPushStore, type PushStore } from '@/stores/pushStore';
+import { createReportCooldownStore, type ReportCooldownStore } from '@/stores/reportCooldownStore';
 import { createRestAreaStore, type RestAreaStore } from '@/stores/restAreaStore';
 import { createSessionActions, type SessionActions } from '@/stores/sessionActions';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
@@ -39,6 +40,7 @@ export interface Runtime {
   postStore: PostStore;
   purchaseStore: PurchaseStore;
   pushStore: PushStore;
+  reportCooldownStore: ReportCooldownStore;
   restAreaStore: RestAreaStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
@@ -114,6 +116,7 @@ export function createRuntime(services: AppServices): Runtime {
     purchaseStore: createPurchaseStore({ api, sessionStore, sessionActions }),
     pushStore: createPushStore(api, services.pushGateway, sessionStore),
     restAreaStore,
+    reportCooldownStore: createReportCooldownStore(),
     sessionStore,
     settingsStore: createSettingsStore(),
     toastStore: createToastStore(),

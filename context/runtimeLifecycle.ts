@@ -35,6 +35,7 @@ function handleUserChange(runtime: Runtime, userId: string | null): void {
   runtime.postSync.clearPosts();
   runtime.runInBackground(runtime.postCache.clearRooms());
   runtime.filterStore.setState(EMPTY_FILTERS);
+  runtime.reportCooldownStore.setState({ endsAtMsByRestAreaId: {} });
   runtime.runInBackground(runtime.queryClient.resetQueries());
 }
 

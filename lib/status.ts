@@ -40,3 +40,6 @@ export function isStatusExpired(restArea: { status: string; lastReportAt: string
   const { status, lastReportAt } = restArea;
   return status !== 'unknown' && lastReportAt !== null && getAgeMs(lastReportAt, nowMs) > STATUS_WINDOW_MS;
 }
+
+/** A member can post one status report per rest area in this time. */
+export const REPORT_INTERVAL_MS = 10 * MINUTE_MS;

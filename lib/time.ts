@@ -46,6 +46,15 @@ export function formatRelativeTime(instant: Instant, nowMs: number, t: TFunction
   return formatDateTime(instant, nowMs, t);
 }
 
+/** An age in its largest unit, such as "3 h", for a space too small for a sentence. */
+export function formatShortAge(instant: Instant, nowMs: number, t: TFunction): string {
+  const ageMs = getAgeMs(instant, nowMs);
+  if (ageMs < MINUTE_MS) return t('time.short.now');
+  if (ageMs < HOUR_MS) return t('time.short.minutes', { minutes: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs < DAY_MS) return t('time.short.hours', { hours: Math.floor(ageMs / HOUR_MS) });
+  return formatJapanTime(instant, t('time.short.datePattern'), t);
+}
+
 /** Rounds up to whole minutes, so that a stated wait is never too short. */
 export function formatDuration(durationMs: number, t: TFunction): string {
   const totalMinutes = Math.max(1, Math.ceil(durationMs / MINUTE_MS));

@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { Language } from '@/lib/i18n';
+import { SORT_MODES } from '@/lib/restAreaOrder';
 
 import { createPersistOptions, type PersistedStore } from './persistence';
 
@@ -11,7 +12,7 @@ const settingsSchema = v.object({
   hasSeenWelcome: v.optional(v.boolean(), false),
   language: v.optional(v.picklist(['system', 'en', 'ja']), 'system'),
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
-  sortMode: v.optional(v.picklist(['name', 'distance']), 'name'),
+  sortMode: v.optional(v.picklist(SORT_MODES), 'featured'),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

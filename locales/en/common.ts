@@ -18,7 +18,8 @@ export const common = {
   characterCount: '{{length}} / {{maxLength}}',
   tabs: { restAreas: 'Rest areas', alerts: 'Alerts', premium: 'Premium', profile: 'Profile' },
   disclaimer: 'Posted by users. Confirm closures, restrictions and congestion with official and on-site sources.',
-  officialLink: 'Official closure information',
+  /** The part of `disclaimer` that is underlined as its link. */
+  disclaimerLink: 'official',
   crash: { title: 'Something went wrong', message: 'Aiteru hit a problem. Your drafts are safe.' },
   notFound: {
     header: 'Not found',

@@ -1,4 +1,5 @@
 import { alerts } from './alerts';
+import { auth } from './auth';
 import { chat } from './chat';
 import { comments } from './comments';
 import { common } from './common';
@@ -9,11 +10,14 @@ import { posts } from './posts';
 import { predictions } from './predictions';
 import { premium } from './premium';
 import { profile } from './profile';
+import { restAreas } from './restAreas';
 import { status } from './status';
+import { statusReport } from './statusReport';
 import { time } from './time';
 
 export const en = {
   alerts,
+  auth,
   chat,
   comments,
   common,
@@ -24,6 +28,8 @@ export const en = {
   predictions,
   premium,
   profile,
+  restAreas,
   status,
+  statusReport,
   time,
 };

@@ -6,6 +6,7 @@ export const time = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursMinutes: '{{hours}} h {{minutes}} min',
+  short: { now: 'Now', minutes: '{{minutes}} min', hours: '{{hours}} h', datePattern: 'D MMM' },
   dateTimePattern: 'D MMM HH:mm',
   yearDateTimePattern: 'D MMM YYYY HH:mm',
 };

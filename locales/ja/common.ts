@@ -18,7 +18,7 @@ export const common = {
   characterCount: '{{length}} / {{maxLength}}',
   tabs: { restAreas: 'PA一覧', alerts: '通知', premium: 'プレミアム', profile: 'マイページ' },
   disclaimer: '情報はユーザーの投稿です。閉鎖・規制・混雑は、公式情報や現地の案内でご確認ください。',
-  officialLink: '公式の通行止め情報',
+  disclaimerLink: '公式情報',
   crash: { title: '問題が発生しました', message: '画面を表示できませんでした。下書きは保存されています。' },
   notFound: {
     header: '見つかりません',

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import type { JapaneseCatalog } from '../types';
 import { alerts } from './alerts';
+import { auth } from './auth';
 import { chat } from './chat';
 import { comments } from './comments';
 import { common } from './common';
@@ -11,11 +12,14 @@ import { posts } from './posts';
 import { predictions } from './predictions';
 import { premium } from './premium';
 import { profile } from './profile';
+import { restAreas } from './restAreas';
 import { status } from './status';
+import { statusReport } from './statusReport';
 import { time } from './time';
 
 export const ja: JapaneseCatalog<typeof en> = {
   alerts,
+  auth,
   chat,
   comments,
   common,
@@ -26,6 +30,8 @@ export const ja: JapaneseCatalog<typeof en> = {
   predictions,
   premium,
   profile,
+  restAreas,
   status,
+  statusReport,
   time,
 };

@@ -1,0 +1,1 @@
+export { RestAreaListScreen as default } from '@/components/rest-areas/RestAreaListScreen';

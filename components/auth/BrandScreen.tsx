@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { AppLogo } from '@/icons/AppLogo';
+import { LoopRoadBackdrop } from '@/icons/LoopRoadBackdrop';
+import { brandColors } from '@/lib/colors';
+import { spacing } from '@/lib/theme';
+
+interface BrandScreenProps {
+  tagline: string;
+  onClosePress?: () => void;
+  /** Shown at the bottom. */
+  children: ReactNode;
+}
+
+/** The navy frame of Welcome and Sign in. */
+export function BrandScreen({ tagline, onClosePress, children }: BrandScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+      <LoopRoadBackdrop />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <AppLogo size={88} />
+          <Text role="heading" size="display" weight="extraBold" color={brandColors.white}>
+            {t('common.appName')}
+          </Text>
+          <Text size="large" color={brandColors.lavender} align="center">
+            {tagline}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+      {onClosePress && (
+        <IconButton
+          icon="close"
+          size={28}
+          color={brandColors.white}
+          accessibilityLabel={t('common.close')}
+          onPress={onClosePress}
+          style={[styles.close, { top: top + spacing.sm }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: brandColors.navy },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
+  close: { position: 'absolute', right: spacing.md },
+});

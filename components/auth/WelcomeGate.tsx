@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSetting } from '@/hooks/useSetting';
+
+import { WelcomeScreen } from './WelcomeScreen';
+
+interface WelcomeGateProps {
+  children: ReactNode;
+}
+
+/** Covers the app until the disclaimer is accepted. The navigator stays mounted, so a link keeps its destination. */
+export function WelcomeGate({ children }: WelcomeGateProps): ReactElement {
+  const [hasSeenWelcome, setHasSeenWelcome] = useSetting('hasSeenWelcome');
+  return (
+    <>
+      <View aria-hidden={!hasSeenWelcome} style={styles.app}>
+        {children}
+      </View>
+      {!hasSeenWelcome && (
+        <View style={StyleSheet.absoluteFill}>
+          <WelcomeScreen onAcceptPress={() => setHasSeenWelcome(true)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

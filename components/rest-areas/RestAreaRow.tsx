@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RestArea } from '@/api/generated';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { StatusChip } from '@/components/status/StatusChip';
+import { useNowSelector } from '@/hooks/useClock';
+import { useRestAreaLabels } from '@/hooks/useRestArea';
+import { formatDistance } from '@/lib/distance';
+import { isStatusExpired } from '@/lib/status';
+import { spacing } from '@/lib/theme';
+import { formatRelativeTime } from '@/lib/time';
+
+import { RestAreaThumbnail } from './RestAreaThumbnail';
+
+interface RestAreaRowProps {
+  restArea: RestArea;
+  distanceKm: number | null;
+}
+
+export const RestAreaRow = memo(function RestAreaRow({ restArea, distanceKm }: RestAreaRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, route } = useRestAreaLabels(restArea);
+  const { id, status, lastReportAt } = restArea;
+  const details = [route, distanceKm === null ? '' : formatDistance(distanceKm)].filter(Boolean).join(' · ');
+  const age = useNowSelector((nowMs) => {
+    if (status === 'unknown' || lastReportAt === null) return t('status.noRecentReports');
+    const time = formatRelativeTime(lastReportAt, nowMs, t);
+    return isStatusExpired(restArea, nowMs) ? t('restAreas.lastKnownAge', { time }) : time;
+  });
+
+  return (
+    <Card
+      aria-label={[name, t(`status.${status}`), age, details].join(', ')}
+      onPress={() => router.push(`/rest-areas/${id}`)}
+      style={styles.card}
+    >
+      <RestAreaThumbnail restArea={restArea} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text size="large" weight="bold" style={styles.name}>
+            {name}
+          </Text>
+          <StatusChip restArea={restArea} />
+        </View>
+        <View style={[styles.line, styles.wrappingLine]}>
+          <Text size="small" tone="textSecondary">
+            {details}
+          </Text>
+          <Text size="caption" tone="textSecondary" style={styles.age}>
+            {age}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm, padding: 10, paddingRight: spacing.md },
+  lines: { flex: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrappingLine: { flexWrap: 'wrap' },
+  name: { flex: 1 },
+  age: { marginLeft: 'auto' },
+});

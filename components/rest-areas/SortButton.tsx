@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderButton } from '@/components/common/HeaderButton';
+import type { IconName } from '@/components/common/Icon';
+import { MenuSheet } from '@/components/common/MenuSheet';
+import { useOverlay } from '@/hooks/useOverlay';
+import type { RestAreaOrder } from '@/hooks/useRestAreaOrder';
+import { SORT_MODES, type SortMode } from '@/lib/restAreaOrder';
+
+const SORT_ICONS: Record<SortMode, IconName> = { featured: 'swap-vertical', distance: 'navigate', name: 'text' };
+
+interface SortButtonProps {
+  order: RestAreaOrder;
+}
+
+export function SortButton({ order }: SortButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { openOverlay } = useOverlay();
+  const label = t(`restAreas.sort.${order.appliedMode}`);
+
+  function handlePress(): void {
+    const items = SORT_MODES.map((mode) => ({
+      icon: SORT_ICONS[mode],
+      label: t(`restAreas.sort.${mode}`),
+      description: mode === 'distance' ? t('restAreas.sort.distanceHint') : undefined,
+      isSelected: mode === order.appliedMode,
+      onPress: () => order.selectMode(mode),
+    }));
+    openOverlay(<MenuSheet title={t('restAreas.sort.title')} items={items} />);
+  }
+
+  return (
+    <HeaderButton
+      icon={SORT_ICONS[order.appliedMode]}
+      label={label}
+      accessibilityLabel={t('restAreas.sort.button', { mode: label })}
+      isLoading={order.isLocating}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RestArea } from '@/api/generated';
+import { IconLine } from '@/components/common/IconLine';
+import { useNowSelector } from '@/hooks/useClock';
+import { useCurrentHourLevel } from '@/hooks/useCurrentHourLevel';
+import { CONGESTION_LEVELS, getReportValue } from '@/lib/status';
+import { formatRelativeTime } from '@/lib/time';
+
+interface StatusHintsProps {
+  restArea: RestArea;
+}
+
+/** What still helps when there is no current status: the last report and this hour's estimate. */
+export function StatusHints({ restArea: { id, lastReport } }: StatusHintsProps): ReactElement {
+  const { t } = useTranslation();
+  const level = useCurrentHourLevel(id);
+  const lastReportText = useNowSelector((nowMs) => {
+    const value = lastReport && getReportValue(lastReport);
+    if (!value) return t('restAreas.noReportsYet');
+    const time = formatRelativeTime(lastReport.createdAt, nowMs, t);
+    return t('restAreas.lastReportValue', { value: t(`status.report.${value}`), time });
+  });
+  return (
+    <>
+      <IconLine icon="time-outline">{lastReportText}</IconLine>
+      {level !== null && (
+        <IconLine icon="stats-chart">
+          {t('restAreas.hourEstimate', { level: t(`status.report.${CONGESTION_LEVELS[level]}`) })}
+        </IconLine>
+      )}
+    </>
+  );
+}

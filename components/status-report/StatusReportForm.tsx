@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RestArea } from '@/api/generated';
+import { Button } from '@/components/common/Button';
+import { Disclaimer } from '@/components/common/Disclaimer';
+import { Footer } from '@/components/common/Footer';
+import { Notice } from '@/components/common/Notice';
+import { RestrictionNotice } from '@/components/common/RestrictionNotice';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { TextField } from '@/components/common/TextField';
+import { DraftPhoto } from '@/components/photos/DraftPhoto';
+import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
+import { useIsOffline } from '@/hooks/useConnection';
+import { useRestrictionMessage } from '@/hooks/useErrorMessage';
+import { useStatusReportForm } from '@/hooks/useStatusReportForm';
+import { TEXT_LIMITS } from '@/lib/text';
+import { spacing } from '@/lib/theme';
+
+import { ReportChoices } from './ReportChoices';
+
+const PHOTO_SOURCES = [
+  { source: 'camera', icon: 'camera' },
+  { source: 'library', icon: 'images' },
+] as const;
+
+interface StatusReportFormProps {
+  userId: string;
+  restArea: RestArea;
+}
+
+export function StatusReportForm({ userId, restArea }: StatusReportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isRestricted = useRestrictionMessage() !== null;
+  const { content, updateContent, ...form } = useStatusReportForm(userId, restArea.id);
+  const { pickPhoto } = usePhotoPicker((photo) => updateContent({ photo }));
+
+  return (
+    <>
+      <ScrollContent hasBottomBar>
+        <ReportChoices
+          isClosed={restArea.status === 'closed'}
+          selectedValue={content.reportValue}
+          onValuePress={(reportValue) => updateContent({ reportValue })}
+        />
+        <TextField
+          label={t('statusReport.note')}
+          placeholder={t('statusReport.notePlaceholder')}
+          multiline
+          value={content.text}
+          maxCharacters={TEXT_LIMITS.statusNote.maxLength}
+          error={form.noteError}
+          onChangeText={(text) => updateContent({ text })}
+        />
+        <View style={styles.photoRow}>
+          {content.photo && (
+            <DraftPhoto
+              photo={content.photo}
+              uploadProgress={form.uploadProgress}
+              onRemovePress={() => updateContent({ photo: null })}
+            />
+          )}
+          {PHOTO_SOURCES.map(({ source, icon }) => (
+            <Button
+              key={source}
+              variant="secondary"
+              size="compact"
+              icon={icon}
+              label={t(`photos.${source}`)}
+              disabled={form.isSubmitting}
+              onPress={() => void pickPhoto(source)}
+              style={styles.photoButton}
+            />
+          ))}
+        </View>
+      </ScrollContent>
+      <Footer>
+        <RestrictionNotice />
+        {form.submitError !== null && !isRestricted && <Notice tone="danger" message={form.submitError} />}
+        <Disclaimer />
+        <Button
+          label={t(form.canRetry ? 'common.retry' : 'statusReport.submit')}
+          isLoading={form.isSubmitting}
+          disabled={isOffline || isRestricted}
+          onPress={form.submit}
+        />
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  photoButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { RestArea } from '@/api/generated';
+import { useRuntime } from '@/context/RuntimeContext';
+import { sortByDistance, sortByFeaturedOrder, sortByName, type SortMode } from '@/lib/restAreaOrder';
+import type { Coordinates } from '@/services/types';
+
+import { useSetting } from './useSetting';
+
+const LOCATION_QUERY_KEY = ['location'];
+
+export interface RestAreaOrder {
+  /** The order on screen, which is `name` while distance sorting has no location. */
+  appliedMode: SortMode;
+  coordinates: Coordinates | null;
+  locationProblem: 'denied' | 'unavailable' | null;
+  isLocating: boolean;
+  selectMode: (mode: SortMode) => void;
+  sortRestAreas: (restAreas: RestArea[]) => RestArea[];
+}
+
+export function useRestAreaOrder(): RestAreaOrder {
+  const { i18n } = useTranslation();
+  const { services, queryClient } = useRuntime();
+  const [sortMode, setSortMode] = useSetting('sortMode');
+  const isDistanceMode = sortMode === 'distance';
+
+  // Only the user's own choice of distance sorting may show the permission prompt; later reads are silent.
+  const promptForLocation = useMutation({
+    mutationFn: () => services.location.getLocation({ canPrompt: true }),
+    onSuccess(result) {
+      queryClient.setQueryData(LOCATION_QUERY_KEY, result);
+      setSortMode('distance');
+    },
+  });
+  const locationQuery = useQuery({
+    queryKey: LOCATION_QUERY_KEY,
+    queryFn: () => services.location.getLocation({ canPrompt: false }),
+    enabled: isDistanceMode,
+    staleTime: Infinity,
+  });
+
+  const location = isDistanceMode ? locationQuery.data : undefined;
+  const coordinates = location?.type === 'located' ? location.coordinates : null;
+  return {
+    appliedMode: isDistanceMode && coordinates === null ? 'name' : sortMode,
+    coordinates,
+    locationProblem: location && location.type !== 'located' ? location.type : null,
+    isLocating: promptForLocation.isPending || locationQuery.isLoading,
+    selectMode: (mode) => (mode === 'distance' ? promptForLocation.mutate() : setSortMode(mode)),
+    sortRestAreas(restAreas) {
+      if (coordinates) return sortByDistance(restAreas, coordinates);
+      return sortMode === 'featured' ? sortByFeaturedOrder(restAreas) : sortByName(restAreas, i18n.language);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { NetworkError } from '@/api/errors';
+import { useRuntime } from '@/context/RuntimeContext';
+import type { GoogleSignInResult } from '@/services/types';
+import { resolveLanguage } from '@/stores/settingsStore';
+
+import { navigateBack } from './navigation';
+import { useErrorMessage } from './useErrorMessage';
+
+type SignInOutcome = 'newMember' | 'returningMember' | 'cancelled' | 'refused';
+
+interface SignInFlow {
+  isSigningIn: boolean;
+  /** Why the last attempt left the user a guest. */
+  failureMessage: string | null;
+  signIn: () => void;
+}
+
+/** Leaves the sign-in screens, and resumes what the guest was doing. */
+export function useFinishSignIn(): () => void {
+  const { sessionStore } = useRuntime();
+  return () => {
+    const { pendingAction } = sessionStore.getState();
+    sessionStore.setState({ pendingAction: null });
+    navigateBack();
+    pendingAction?.();
+  };
+}
+
+export function useSignIn(): SignInFlow {
+  const { t } = useTranslation();
+  const { services, sessionActions, settingsStore } = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  const finishSignIn = useFinishSignIn();
+
+  async function requestIdToken(): Promise<GoogleSignInResult> {
+    try {
+      return await services.googleSignIn.signIn();
+    } catch (error) {
+      throw new NetworkError(`Google sign-in failed: ${String(error)}`);
+    }
+  }
+
+  const {
+    isPending,
+    data: outcome,
+    error,
+    mutate,
+  } = useMutation({
+    async mutationFn(): Promise<SignInOutcome> {
+      const result = await requestIdToken();
+      if (result.type !== 'success') return result.type;
+      const { isNew } = await sessionActions.signIn(result.idToken, resolveLanguage(settingsStore.getState().language));
+      return isNew ? 'newMember' : 'returningMember';
+    },
+  });
+
+  function handleOutcome(result: SignInOutcome): void {
+    if (result === 'newMember') router.replace('/profile-setup');
+    if (result === 'returningMember') finishSignIn();
+  }
+
+  function getFailureMessage(): string | null {
+    if (error) return getErrorMessage(error);
+    return outcome === 'cancelled' || outcome === 'refused' ? t(`auth.${outcome}`) : null;
+  }
+
+  return {
+    isSigningIn: isPending,
+    failureMessage: getFailureMessage(),
+    signIn: () => mutate(undefined, { onSuccess: handleOutcome }),
+  };
+}

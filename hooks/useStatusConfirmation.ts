@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { StatusReport } from '@/api/generated';
+import { useRuntime } from '@/context/RuntimeContext';
+import { getReportValue, type ReportValue } from '@/lib/status';
+import { formatDuration } from '@/lib/time';
+
+import { useNowSelector } from './useClock';
+import { usePostStatus } from './usePostStatus';
+import { useToast } from './useToast';
+import { useRequireMember } from './useUser';
+
+interface StatusConfirmation {
+  /** The remaining wait after the member's own report, such as "9 min", or null when there is none. */
+  cooldown: string | null;
+  isConfirming: boolean;
+  confirmStatus: () => void;
+}
+
+/** The one-tap answer to "Still full?", which repeats the value of `supportingReport`. */
+export function useStatusConfirmation(restAreaId: string, supportingReport: StatusReport): StatusConfirmation {
+  const { t } = useTranslation();
+  const requireMember = useRequireMember();
+  const { showToast } = useToast();
+  const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
+  const endsAtMs = useStore(useRuntime().reportCooldownStore, (state) => state.endsAtMsByRestAreaId[restAreaId] ?? 0);
+  const cooldown = useNowSelector((nowMs) => (endsAtMs > nowMs ? formatDuration(endsAtMs - nowMs, t) : null));
+
+  // A repeated tap confirms the same report, so it reuses the key and counts as a retry.
+  const attempt = useRef<{ reportedAt: string; idempotencyKey: string } | null>(null);
+  const { isPending, mutate } = useMutation({
+    mutationFn(value: ReportValue) {
+      if (attempt.current?.reportedAt !== supportingReport.createdAt) {
+        attempt.current = { reportedAt: supportingReport.createdAt, idempotencyKey: randomUUID() };
+      }
+      return postStatus(value, { idempotencyKey: attempt.current.idempotencyKey });
+    },
+    onError: (error) => showToast({ type: 'error', message: getRefusalMessage(error) }),
+  });
+
+  function confirmStatus(): void {
+    const value = getReportValue(supportingReport);
+    if (value !== null) requireMember(() => mutate(value));
+  }
+
+  return { cooldown, isConfirming: isPending, confirmStatus };
+}

@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NetworkError } from '@/api/errors';
+import { REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
+import { getTextError, TEXT_LIMITS } from '@/lib/text';
+import type { Draft, DraftContent } from '@/stores/draftStore';
+
+import { navigateBack } from './navigation';
+import { useDraft } from './useDraft';
+import { usePhotoUpload } from './usePhotoUpload';
+import { usePostStatus } from './usePostStatus';
+
+interface StatusReportForm {
+  content: DraftContent;
+  noteError: string | undefined;
+  submitError: string | null;
+  /** True after a failure that sending the same draft again can overcome. */
+  canRetry: boolean;
+  isSubmitting: boolean;
+  uploadProgress: number | null;
+  updateContent: (changes: Partial<DraftContent>) => void;
+  submit: () => void;
+}
+
+export function useStatusReportForm(userId: string, restAreaId: string): StatusReportForm {
+  const { t } = useTranslation();
+  const { content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, `status:${restAreaId}`);
+  const { uploadProgress, sendWithPhoto } = usePhotoUpload();
+  const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
+  const [submitError, setSubmitError] = useState<string | null>(null);
+
+  // The note and photo of an old draft are kept, but its status no longer describes the car park.
+  const clearOutdatedChoice = useEffectEvent(() => {
+    const draft = getDraft();
+    if (draft?.reportValue && Date.now() - draft.updatedAtMs > REPORT_INTERVAL_MS) updateDraft({ reportValue: null });
+  });
+  useEffect(() => clearOutdatedChoice(), []);
+
+  const { isPending, error, mutate } = useMutation({
+    async mutationFn({ reportValue, text, photo, idempotencyKey }: Draft & { reportValue: ReportValue }) {
+      await sendWithPhoto(photo, (photoUrl) => postStatus(reportValue, { text, photoUrl, idempotencyKey }));
+      clearSentDraft(idempotencyKey);
+    },
+    onError: (failure) => setSubmitError(getRefusalMessage(failure)),
+  });
+
+  function submit(): void {
+    const draft = getDraft();
+    if (!draft?.reportValue) {
+      setSubmitError(t('statusReport.choiceRequired'));
+      return;
+    }
+    const textError = getTextError(draft.text, TEXT_LIMITS.statusNote, t);
+    setSubmitError(textError ?? null);
+    // This callback, unlike the mutation's own, is skipped when the user has already left the form.
+    if (!textError) mutate({ ...draft, reportValue: draft.reportValue }, { onSuccess: navigateBack });
+  }
+
+  return {
+    content,
+    noteError: getTextError(content.text, TEXT_LIMITS.statusNote, t),
+    submitError,
+    canRetry: submitError !== null && error instanceof NetworkError,
+    isSubmitting: isPending,
+    uploadProgress,
+    updateContent(changes) {
+      setSubmitError(null);
+      updateDraft(changes);
+    },
+    submit,
+  };
+}

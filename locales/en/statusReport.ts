@@ -1,0 +1,16 @@
+export const statusReport = {
+  title: 'Report status',
+  signInMessage: 'Members can tell other drivers what it’s like here.',
+  congestionQuestion: 'How busy is it?',
+  openStateAlternative: 'Or did it open or close?',
+  openStateQuestion: 'Is it open again?',
+  congestionAlternative: 'Or how busy is it?',
+  closureHint: 'It’s reported closed. Only an Open report reverses a closure.',
+  levelHint: { empty: 'Park anywhere', normal: 'Easy to park', crowded: 'A few spaces left', full: 'No spaces' },
+  note: 'Note (optional)',
+  notePlaceholder: 'Queue, police, roadworks…',
+  choiceRequired: 'Choose a status first.',
+  submit: 'Post report',
+  posted: 'Thanks! Your report is live.',
+  rateLimited: 'You can report here again in {{wait}}',
+};

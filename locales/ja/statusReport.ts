@@ -1,0 +1,16 @@
+export const statusReport = {
+  title: '状況を報告',
+  signInMessage: 'ログインすると、ほかのドライバーに今の状況を伝えられます。',
+  congestionQuestion: '混み具合は？',
+  openStateAlternative: '閉鎖・開放の報告はこちら',
+  openStateQuestion: '開放されましたか？',
+  congestionAlternative: '混み具合の報告はこちら',
+  closureHint: '閉鎖中と報告されています。解除できるのは「開放中」の報告だけです。',
+  levelHint: { empty: 'どこでも停められる', normal: 'すぐ停められる', crowded: '残りわずか', full: '空きなし' },
+  note: 'ひとこと（任意）',
+  notePlaceholder: '入口の渋滞、パトカー、工事など',
+  choiceRequired: '状況を選んでください。',
+  submit: '報告する',
+  posted: '報告しました。ありがとうございます！',
+  rateLimited: 'このPAには{{wait}}後にもう一度報告できます',
+};
