@@ -1,0 +1,45 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { GoogleSignInResult } from '@/services/types';
+import { createUser } from '@/testing/fixtures';
+import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
+
+import { SignInScreen } from '../SignInScreen';
+
+jest.mock('@/hooks/navigation');
+
+const SUCCESS = { type: 'success', idToken: 'id-token' } as const;
+
+function renderScreen(result: GoogleSignInResult) {
+  const runtime = createTestRuntime({ services: { googleSignIn: { signIn: async () => result } } });
+  renderWithRuntime(<SignInScreen />, runtime);
+  return runtime;
+}
+
+function pressGoogleButton() {
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in with Google' }));
+}
+
+it.each([
+  ['the user cancels', { type: 'cancelled' }, 'Sign-in was cancelled.'],
+  ['Google refuses', { type: 'refused' }, /Google didn’t allow the sign-in/],
+  ['the server is unreachable', SUCCESS, /Can’t reach Aiteru/],
+] as const)('leaves the user a guest with a message when %s', async (_description, result, expectedMessage) => {
+  const runtime = renderScreen(result);
+
+  pressGoogleButton();
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(runtime.sessionStore.getState().user).toBeNull();
+});
+
+it('resumes the action that the guest had started', async () => {
+  const runtime = renderScreen(SUCCESS);
+  const pendingAction = jest.fn();
+  runtime.sessionStore.setState({ pendingAction });
+  stubApi(runtime, 'signInWithGoogle', { token: 'token', user: createUser(), isNew: false });
+
+  pressGoogleButton();
+
+  await waitFor(() => expect(pendingAction).toHaveBeenCalledTimes(1));
+});

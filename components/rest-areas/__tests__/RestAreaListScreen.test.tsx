@@ -1,0 +1,106 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import type { LocationResult } from '@/services/types';
+import { createFullRestArea, createRestArea } from '@/testing/fixtures';
+import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
+
+import { RestAreaListScreen } from '../RestAreaListScreen';
+
+const REST_AREAS = [
+  createRestArea({
+    id: 'umihotaru',
+    name: 'Umihotaru',
+    nameJa: '海ほたる',
+    nameKana: 'うみほたる',
+    lng: 139.87,
+    sortOrder: 2,
+  }),
+  createRestArea({ id: 'shibaura', name: 'Shibaura', nameJa: '芝浦', nameKana: 'しばうら', lat: 35.64, sortOrder: 1 }),
+  createRestArea({ sortOrder: 3 }),
+];
+
+function getDisplayedNames() {
+  return screen.getAllByText(/^(Umihotaru|Shibaura|Daikoku|海ほたる|芝浦|大黒)$/).map((text) => text.props.children);
+}
+
+function renderWithLocation(result: LocationResult) {
+  const getLocation = jest.fn(async () => result);
+  renderWithRuntime(
+    <RestAreaListScreen />,
+    createTestRuntime({ restAreas: REST_AREAS, services: { location: { getLocation } } }),
+  );
+  return getLocation;
+}
+
+function selectNearest() {
+  fireEvent.press(screen.getByRole('button', { name: 'Sort: Featured' }));
+  fireEvent.press(screen.getByRole('radio', { name: /Nearest/ }));
+}
+
+it('shows the status and the age of the last report', () => {
+  renderWithRuntime(<RestAreaListScreen />, createTestRuntime({ restAreas: [createFullRestArea(6.5)] }));
+
+  expect(screen.getByRole('button', { name: /^Daikoku, Full, 6 min ago/ })).toBeOnTheScreen();
+});
+
+it('marks a cached status whose reports have expired as last known', () => {
+  renderWithRuntime(
+    <RestAreaListScreen />,
+    createTestRuntime({ restAreas: [createFullRestArea(130)], isOffline: true }),
+  );
+
+  expect(screen.getByText('Last known 2 h ago')).toBeOnTheScreen();
+});
+
+it('does not read the location until distance sorting is chosen', () => {
+  const getLocation = renderWithLocation({ type: 'denied' });
+
+  expect(getLocation).not.toHaveBeenCalled();
+});
+
+it('sorts by distance', async () => {
+  renderWithLocation({ type: 'located', coordinates: { lat: 35.46, lng: 139.9 } });
+
+  selectNearest();
+
+  await waitFor(() => expect(getDisplayedNames()).toEqual(['Umihotaru', 'Daikoku', 'Shibaura']));
+});
+
+it('sorts alphabetically when the location permission is denied', async () => {
+  renderWithLocation({ type: 'denied' });
+
+  selectNearest();
+
+  await screen.findByText('Location is off, so the list is in A–Z order.');
+  expect(getDisplayedNames()).toEqual(['Daikoku', 'Shibaura', 'Umihotaru']);
+});
+
+it('sorts Japanese names by their kana reading', () => {
+  const runtime = createTestRuntime({ restAreas: REST_AREAS });
+  runtime.settingsStore.setState({ language: 'ja', sortMode: 'name' });
+
+  renderWithRuntime(<RestAreaListScreen />, runtime);
+
+  expect(getDisplayedNames()).toEqual(['海ほたる', '芝浦', '大黒']);
+});
+
+it('loads the list on Retry after a first start offline', async () => {
+  const runtime = createTestRuntime({ isOffline: true });
+  stubApi(runtime, 'listRestAreas', { restAreas: [createRestArea()] });
+  renderWithRuntime(<RestAreaListScreen />, runtime);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Daikoku')).toBeOnTheScreen();
+});
+
+it('reloads the list on pull to refresh', async () => {
+  const runtime = createTestRuntime({ restAreas: [createRestArea()] });
+  stubApi(runtime, 'listRestAreas', { restAreas: [createFullRestArea(0)] });
+  renderWithRuntime(<RestAreaListScreen />, runtime);
+
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Full')).toBeOnTheScreen();
+});

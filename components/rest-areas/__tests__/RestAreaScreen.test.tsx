@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { RestArea } from '@/api/generated';
+import { createFullRestArea, createPost, createRestArea, createUser, getMinutesAgo } from '@/testing/fixtures';
+import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
+
+import { RestAreaScreen } from '../RestAreaScreen';
+
+function renderScreen(restArea: RestArea, otherRestAreas: RestArea[] = []) {
+  const runtime = createTestRuntime({ user: createUser(), restAreas: [restArea, ...otherRestAreas] });
+  renderWithRuntime(<RestAreaScreen restArea={restArea} />, runtime);
+  return runtime;
+}
+
+function createOpenRestArea(name: string, lat: number, ageMinutes = 5) {
+  return createFullRestArea(ageMinutes, { id: name.toLowerCase(), name, lat, status: 'open' });
+}
+
+it('shows how many reports the status rests on', async () => {
+  renderScreen(createFullRestArea(2, { reportCount: 3, oldestReportAt: getMinutesAgo(26) }));
+
+  expect(await screen.findByText('3 reports in 30 min')).toBeOnTheScreen();
+});
+
+it('confirms the status with the value of the supporting report', async () => {
+  const supportingReport = { congestion: 'empty', openState: null, createdAt: getMinutesAgo(2) } as const;
+  const runtime = renderScreen(createFullRestArea(2, { status: 'open', supportingReport }));
+  const createPostStub = stubApi(runtime, 'createPost', createPost());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, still open' }));
+
+  await screen.findByText(/You can report here again in 10 min/);
+  expect(createPostStub.mock.calls[0][0].body).toMatchObject({ kind: 'status', congestion: 'empty' });
+});
+
+it('shows the last report when the status is Unknown', async () => {
+  renderScreen(
+    createRestArea({ lastReport: { congestion: null, openState: 'closed', createdAt: getMinutesAgo(190) } }),
+  );
+
+  expect(await screen.findByText('Last report: Closed, 3 h ago')).toBeOnTheScreen();
+});
+
+it('suggests the two nearest rest areas that are currently open', async () => {
+  renderScreen(createFullRestArea(2), [
+    createOpenRestArea('Farthest', 35.9),
+    createOpenRestArea('Second', 35.7),
+    createOpenRestArea('Nearest', 35.6),
+    createOpenRestArea('Expired', 35.5, 90),
+  ]);
+
+  const names = await screen.findAllByText(/^(Farthest|Second|Nearest|Expired)$/);
+
+  expect(names.map((name) => name.props.children)).toEqual(['Nearest', 'Second']);
+});
+
+it('suggests no alternative to a rest area that has space', async () => {
+  renderScreen(createFullRestArea(2, { status: 'crowded' }), [createOpenRestArea('Nearest', 35.6)]);
+
+  await screen.findByText('Still crowded?');
+
+  expect(screen.queryByText('Open nearby')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,104 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { RequestError } from '@/api/errors';
+import type { Runtime } from '@/context/createRuntime';
+import { createPost, createRestArea, createUser } from '@/testing/fixtures';
+import { createTestRuntime, renderWithRuntime, stubApi, stubApiError } from '@/testing/runtime';
+
+import { StatusReportScreen } from '../StatusReportScreen';
+
+jest.mock('@/hooks/navigation');
+
+const user = createUser();
+
+function renderForm(runtime: Runtime, restArea = createRestArea()) {
+  return renderWithRuntime(<StatusReportScreen restArea={restArea} />, runtime);
+}
+
+function submitFullReport(note = '') {
+  fireEvent.press(screen.getByRole('radio', { name: 'Full' }));
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), note);
+  fireEvent.press(screen.getByRole('button', { name: 'Post report' }));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('posts the chosen level with the note', async () => {
+  const runtime = createTestRuntime({ user });
+  const createPostStub = stubApi(runtime, 'createPost', createPost());
+  renderForm(runtime);
+
+  submitFullReport('Queue to the loop');
+
+  await screen.findByText('Thanks! Your report is live.');
+  expect(createPostStub.mock.calls[0][0].body).toMatchObject({
+    congestion: 'full',
+    openState: null,
+    text: 'Queue to the loop',
+  });
+});
+
+it('asks for a status when none is chosen', () => {
+  renderForm(createTestRuntime({ user }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Post report' }));
+
+  expect(screen.getByText('Choose a status first.')).toBeOnTheScreen();
+});
+
+it('refuses a note over 200 characters', () => {
+  renderForm(createTestRuntime({ user }));
+
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'a'.repeat(201));
+
+  expect(screen.getByText('That’s too long. The limit is 200 characters.')).toBeOnTheScreen();
+});
+
+it('keeps the note after a refusal', async () => {
+  const runtime = createTestRuntime({ user });
+  stubApiError(runtime, 'createPost', new RequestError({ code: 'RATE_LIMITED', message: '', retryAfterSeconds: 290 }));
+  renderForm(runtime);
+
+  submitFullReport('Queue to the loop');
+
+  await screen.findByText('You can report here again in 5 min');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Queue to the loop');
+});
+
+it('retries an unanswered request with the same idempotency key', async () => {
+  const runtime = createTestRuntime({ user });
+  const createPostStub = jest.mocked(runtime.api.createPost);
+  renderForm(runtime);
+  submitFullReport();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(createPostStub).toHaveBeenCalledTimes(2));
+  const [firstKey, secondKey] = createPostStub.mock.calls.map(([{ body }]) => body.idempotencyKey);
+  expect(secondKey).toBe(firstKey);
+});
+
+it('drops the choice of a draft older than 10 minutes', () => {
+  const runtime = createTestRuntime({ user });
+  runtime.draftStore.getState().updateDraft(user.id, 'status:daikoku', { reportValue: 'full' });
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 11 * 60_000);
+
+  renderForm(runtime);
+
+  expect(screen.getByRole('radio', { name: 'Full' })).not.toBeChecked();
+});
+
+it('lists Open and Closed first while the rest area is closed', () => {
+  renderForm(createTestRuntime({ user }), createRestArea({ status: 'closed' }));
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Open');
+});
+
+it.each([
+  ['offline', { user, isOffline: true }],
+  ['restricted', { user: createUser({ isPermanentlyRestricted: true }) }],
+])('disables posting while %s', (_description, options) => {
+  renderForm(createTestRuntime(options));
+
+  expect(screen.getByRole('button', { name: 'Post report' })).toBeDisabled();
+});
