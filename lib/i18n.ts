@@ -20,6 +20,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     resources: { en: { translation: en }, ja: { translation: ja } },
     initAsync: false,
+    showSupportNotice: false,
     // React Native renders strings as text, so HTML escaping would show its entities.
     interpolation: { escapeValue: false },
   });

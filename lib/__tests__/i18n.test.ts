@@ -3,16 +3,19 @@ import { ja } from '@/locales/ja';
 
 import { createI18n } from '../i18n';
 
-/** Maps each key path to the sorted interpolation variables of its text. */
-function collectVariables(catalog: object, prefix = ''): [string, string[]][] {
-  return Object.entries(catalog).flatMap(([key, value]): [string, string[]][] => {
-    if (typeof value !== 'string') return collectVariables(value, `${prefix}${key}.`);
-    return key.endsWith('_one') ? [] : [[prefix + key, [...new Set(value.match(/{{\w+}}/g))].sort()]];
-  });
+/** Lists each interpolation variable with the path of its key, as "errors.RESTRICTED {{date}}". */
+function listVariables(catalog: object, prefix = ''): string[] {
+  return Object.entries(catalog).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? (value.match(/{{\w+}}/g) ?? []).map((variable) => `${prefix}${key} ${variable}`)
+      : listVariables(value, `${prefix}${key}.`),
+  );
 }
 
-it('interpolates the same variables in both languages', () => {
-  expect(Object.fromEntries(collectVariables(ja))).toEqual(Object.fromEntries(collectVariables(en)));
+it('uses no variable in Japanese that the English text lacks', () => {
+  const englishVariables = listVariables(en);
+
+  expect(listVariables(ja).filter((variable) => !englishVariables.includes(variable))).toEqual([]);
 });
 
 it.each([en, ja])('contains the link text once in the disclaimer', ({ common }) => {

@@ -1,7 +1,5 @@
 import { createDraftStore } from '../draftStore';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const KEY = 'chat:daikoku';
 
 function createStoreWithDraft() {
