@@ -15,6 +15,8 @@ export const brandColors = {
   lavender: '#C9CBF0',
   /** Shapes on navy. */
   navyTinted: '#34357A',
+  /** Behind a full-screen photo. */
+  night: '#0A0A1E',
   /** Controls on the header and captions on photos. */
   shade: 'rgba(18, 18, 46, 0.28)',
   scrim: 'rgba(10, 10, 30, 0.62)',

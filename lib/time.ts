@@ -23,6 +23,10 @@ export function toJapanTime(instant: Instant): Dayjs {
   return dayjs.utc(instant).add(JAPAN_OFFSET_HOURS, 'hour');
 }
 
+export function isSameJapanDay(instant: Instant, otherInstant: Instant): boolean {
+  return toJapanTime(instant).isSame(toJapanTime(otherInstant), 'day');
+}
+
 /** `pattern` is a dayjs format string; weekday and month names follow the language of `t`. */
 export function formatJapanTime(instant: Instant, pattern: string, t: TFunction): string {
   return toJapanTime(instant).locale(t('time.locale')).format(pattern);

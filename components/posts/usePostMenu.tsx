@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Post } from '@/api/generated';
-import { Dialog } from '@/components/common/Dialog';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -13,6 +12,7 @@ import { getLikeState } from '@/stores/postStore';
 import { EditPostSheet } from './EditPostSheet';
 import { MenuPreview } from './MenuPreview';
 import { openThread } from './postNavigation';
+import { useDeleteItem } from './useDeleteItem';
 import { useModerationItems } from './useModerationItems';
 
 /** Returns `openPostMenu`. Pass `isInThread` on the post's own screen, which needs no Comment item. */
@@ -22,19 +22,8 @@ export function usePostMenu({ isInThread = false } = {}): (post: Post) => void {
   const { openOverlay } = useOverlay();
   const { setPostLiked, hidePost, deletePost } = usePostActions();
   const requireMember = useRequireMember();
+  const getDeleteItem = useDeleteItem(t('posts.deleteQuestion'));
   const getModerationItems = useModerationItems();
-
-  function confirmDelete(post: Post): void {
-    openOverlay(
-      <Dialog
-        title={t('posts.deleteDialog.title')}
-        message={t('posts.deleteDialog.message')}
-        confirmLabel={t('common.delete')}
-        isDestructive
-        onConfirmPress={() => void deletePost(post.id)}
-      />,
-    );
-  }
 
   function getReactionItems(post: Post): MenuItem[] {
     const { isLiked } = getLikeState(postStore.getState(), post);
@@ -57,12 +46,7 @@ export function usePostMenu({ isInThread = false } = {}): (post: Post) => void {
       label: t('posts.edit'),
       onPress: () => openOverlay(<EditPostSheet post={post} userId={userId} />),
     };
-    const deleteItem: MenuItem = {
-      icon: 'trash-outline',
-      label: t('common.delete'),
-      isDestructive: true,
-      onPress: () => confirmDelete(post),
-    };
+    const deleteItem = getDeleteItem(() => void deletePost(post.id));
     return post.state === 'visible' ? [editItem, deleteItem] : [deleteItem];
   }
 

@@ -1,9 +1,8 @@
 export const chat = {
-  placeholder: 'Message {{name}}',
+  placeholder: 'Write a message',
   inputLabel: 'Message',
   signInPrompt: 'Sign in to chat',
   send: 'Send',
-  sending: 'Sending…',
   notSent: 'Not sent. {{reason}}',
   today: 'Today',
   yesterday: 'Yesterday',

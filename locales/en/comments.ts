@@ -7,9 +7,10 @@ export const comments = {
   openChat: 'Chat',
   closed: 'Comments are closed on this post.',
   empty: { title: 'No comments yet', message: 'Ask a question or add what you know.' },
-  unavailable: { title: 'This post isn’t available', message: 'It’s being reviewed, or you’ve hidden or blocked it.' },
-  deleteDialog: {
-    title: 'Delete this comment?',
-    message: 'It will show as “Removed” to everyone. This can’t be undone.',
+  unavailable: {
+    title: 'This post isn’t available',
+    message: 'It’s under review, or you hid it or blocked its author.',
+    action: 'Go back',
   },
+  deleteQuestion: 'Delete this comment?',
 };

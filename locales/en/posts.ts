@@ -19,7 +19,8 @@ export const posts = {
   editTitle: 'Edit post',
   editLabel: 'Text',
   editStatusHint: 'The reported status can’t be changed.',
-  deleteDialog: { title: 'Delete this post?', message: 'It will show as “Removed” to everyone. This can’t be undone.' },
+  deleteQuestion: 'Delete this post?',
+  deleteWarning: 'It will show as “Removed” to everyone. This can’t be undone.',
   blockDialog: {
     title: 'Block {{nickname}}?',
     message: 'You won’t see their posts, photos or comments. They aren’t told, and you can unblock them in Profile.',

@@ -3,7 +3,6 @@ export const chat = {
   inputLabel: 'メッセージ',
   signInPrompt: 'ログインして参加',
   send: '送信',
-  sending: '送信中…',
   notSent: '送信できませんでした。{{reason}}',
   today: '今日',
   yesterday: '昨日',

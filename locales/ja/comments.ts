@@ -7,9 +7,10 @@ export const comments = {
   openChat: 'チャット',
   closed: 'この投稿にはコメントできません。',
   empty: { title: 'まだコメントはありません', message: '質問や補足を書いてみましょう。' },
-  unavailable: { title: 'この投稿は表示できません', message: '確認中か、非表示またはブロックしている投稿です。' },
-  deleteDialog: {
-    title: 'このコメントを削除しますか？',
-    message: '全員に「削除されました」と表示されます。元には戻せません。',
+  unavailable: {
+    title: 'この投稿は表示できません',
+    message: '確認中か、非表示またはブロックしている投稿です。',
+    action: '前の画面へ',
   },
+  deleteQuestion: 'このコメントを削除しますか？',
 };

@@ -17,10 +17,8 @@ export const posts = {
   editTitle: '投稿を編集',
   editLabel: '本文',
   editStatusHint: '投稿した状況は変更できません。',
-  deleteDialog: {
-    title: 'この投稿を削除しますか？',
-    message: '全員に「削除されました」と表示されます。元には戻せません。',
-  },
+  deleteQuestion: 'この投稿を削除しますか？',
+  deleteWarning: '全員に「削除されました」と表示されます。元には戻せません。',
   blockDialog: {
     title: '{{nickname}}さんをブロックしますか？',
     message: 'この人の投稿・写真・コメントが表示されなくなります。相手には通知されず、マイページから解除できます。',

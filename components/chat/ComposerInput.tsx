@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { useTheme } from '@/hooks/useTheme';
+import { MAX_FONT_SCALE } from '@/lib/theme';
+
+import { useComposerStyles } from './composerStyles';
+
+const MAX_HEIGHT = 130;
+
+interface ComposerInputProps {
+  label: string;
+  placeholder: string;
+  value: string;
+  isInvalid: boolean;
+  onChangeText: (text: string) => void;
+}
+
+/** It has no `maxLength`, because cutting the input would break an IME conversion or lose pasted text. */
+export function ComposerInput({
+  label,
+  placeholder,
+  value,
+  isInvalid,
+  onChangeText,
+}: ComposerInputProps): ReactElement {
+  const composerStyles = useComposerStyles();
+  const { colors, scheme } = useTheme();
+  return (
+    <View style={[composerStyles.field, isInvalid && composerStyles.invalidField]}>
+      {/* An invisible copy sizes the field, so it also follows text that was restored or cleared instead of typed. */}
+      <Text aria-hidden style={[composerStyles.fieldText, styles.sizer]}>
+        {`${value}\u200B`}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        multiline
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[composerStyles.fieldText, styles.input, { color: colors.text }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sizer: { maxHeight: MAX_HEIGHT, overflow: 'hidden', opacity: 0 },
+  input: { ...StyleSheet.absoluteFillObject, outlineWidth: 0, textAlignVertical: 'top' },
+});

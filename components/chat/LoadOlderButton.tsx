@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { useIsOffline } from '@/hooks/useConnection';
+
+interface LoadOlderButtonProps {
+  label: string;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+export function LoadOlderButton(props: LoadOlderButtonProps): ReactElement {
+  return <Button variant="plain" size="compact" disabled={useIsOffline()} {...props} />;
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { Header } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { Skeleton } from '@/components/common/Skeleton';
+import { openThread } from '@/components/posts/postNavigation';
+import { navigateBack } from '@/hooks/navigation';
+import { useAlbumPhotos, type PhotoAlbum } from '@/hooks/useAlbumPhotos';
+import { usePostRequest } from '@/hooks/usePost';
+import { radii } from '@/lib/theme';
+
+import { PhotoPage } from './PhotoPage';
+
+interface PhotoViewerProps {
+  initialPostId: string;
+  album: Partial<PhotoAlbum>;
+}
+
+export function PhotoViewer({ initialPostId, album }: PhotoViewerProps): ReactElement {
+  const { t } = useTranslation();
+  // The photo is tracked by its post, because the album can change while it is open.
+  const [postId, setPostId] = useState(initialPostId);
+  const { isPending } = usePostRequest(initialPostId);
+  const photos = useAlbumPhotos(postId, album);
+  const index = photos.findIndex((candidate) => candidate.postId === postId);
+  const [previousPhoto, photo, nextPhoto] = [photos[index - 1], photos[index], photos[index + 1]];
+
+  if (!photo) {
+    return (
+      <Screen header={<Header title={t('photos.photo')} hasBackButton />}>
+        <ScrollContent>
+          {isPending ? (
+            <Skeleton height={240} borderRadius={radii.card} />
+          ) : (
+            <EmptyState
+              icon="image"
+              title={t('photos.unavailable')}
+              action={{ label: t('common.close'), onPress: navigateBack }}
+            />
+          )}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <PhotoPage
+      key={postId}
+      photo={photo}
+      position={photos.length > 1 ? t('photos.position', { number: index + 1, total: photos.length }) : undefined}
+      onPrevious={previousPhoto && (() => setPostId(previousPhoto.postId))}
+      onNext={nextPhoto && (() => setPostId(nextPhoto.postId))}
+      onClose={navigateBack}
+      onPostPress={album.source && (() => openThread(postId))}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Post } from '@/api/generated';
+import { useRuntime } from '@/context/RuntimeContext';
+import { isPostFiltered } from '@/stores/filterStore';
+import { canViewPost, getLikeState, type LikeState } from '@/stores/postStore';
+
+import { useUser } from './useUser';
+
+/** The stored copy of a post. Only a change to that post causes a re-render. */
+export function usePost(postId: string): Post | undefined {
+  return useStore(useRuntime().postStore, ({ postsById }) => postsById.get(postId));
+}
+
+/** Fetches a post into the store, for a screen that a link or Profile can open without its room. */
+export function usePostRequest(postId: string): UseQueryResult<string> {
+  const { api, postSync } = useRuntime();
+  return useQuery({
+    queryKey: ['posts', postId],
+    queryFn: async () => (await postSync.storeResponse(api.getPost({ path: { id: postId } }))).id,
+  });
+}
+
+export function useLikeState(post: Post): LikeState {
+  return useStore(
+    useRuntime().postStore,
+    useShallow((state) => getLikeState(state, post)),
+  );
+}
+
+/** Returns the predicate that applies the user's hides and blocks and the visibility of a post under review. */
+export function useIsPostShown(): (post: Post) => boolean {
+  const filters = useStore(useRuntime().filterStore);
+  const user = useUser();
+  return useCallback(
+    (post) => canViewPost(post, user) && !isPostFiltered(filters, post.id, post.userId),
+    [filters, user],
+  );
+}

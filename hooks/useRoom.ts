@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { NetworkError } from '@/api/errors';
+import { useRuntime } from '@/context/RuntimeContext';
+import { getPosts } from '@/stores/postStore';
+
+import { useIsOffline } from './useConnection';
+import { useIsPostShown } from './usePost';
+
+const OFFLINE_ERROR = new NetworkError('the socket is offline and the room is not cached');
+
+export interface ReadyRoom {
+  status: 'ready';
+  /** The posts that this user sees, oldest first. The array changes only when a post joins or leaves it. */
+  postIds: string[];
+  hasOlder: boolean;
+  isLoadingOlder: boolean;
+  loadOlder: () => void;
+  /** True when the posts may have a gap although the app is online. */
+  hasSyncFailed: boolean;
+  retry: () => void;
+}
+
+type RoomState = { status: 'loading' } | { status: 'error'; error: unknown; retry: () => void } | ReadyRoom;
+
+/** A rest area's chat, live for as long as the caller is mounted. */
+export function useRoom(restAreaId: string): RoomState {
+  const { postStore, postSync, connectionStore, runInBackground } = useRuntime();
+  const isOffline = useIsOffline();
+  const isPostShown = useIsPostShown();
+  const hasOlder = useStore(postStore, ({ rooms }) => rooms[restAreaId]?.hasOlder);
+  const syncError = useStore(postStore, ({ syncErrors }) => syncErrors[restAreaId] ?? null);
+  const postIds = useStore(
+    postStore,
+    useShallow((state) =>
+      getPosts(state, state.rooms[restAreaId]?.postIds ?? [])
+        .filter(isPostShown)
+        .map(({ id }) => id),
+    ),
+  );
+  const olderPage = useMutation({ mutationFn: () => postSync.loadOlderPosts(restAreaId) });
+
+  useEffect(() => postSync.subscribeToRoom(restAreaId), [postSync, restAreaId]);
+
+  function retry(): void {
+    if (isOffline) connectionStore.getState().reconnect();
+    else runInBackground(postSync.syncRoom(restAreaId));
+  }
+
+  function loadOlder(): void {
+    if (hasOlder && !isOffline && !olderPage.isPending) olderPage.mutate();
+  }
+
+  if (hasOlder === undefined) {
+    const error = syncError ?? (isOffline ? OFFLINE_ERROR : null);
+    return error === null ? { status: 'loading' } : { status: 'error', error, retry };
+  }
+  return {
+    status: 'ready',
+    postIds,
+    hasOlder,
+    isLoadingOlder: olderPage.isPending,
+    loadOlder,
+    hasSyncFailed: syncError !== null && !isOffline,
+    retry,
+  };
+}
