@@ -13,6 +13,9 @@ import type { ServerClient } from './serverClient';
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const MAX_SCREENSHOT_ATTEMPTS = 4;
 
+/** The status bar and the home indicator of a phone of each width. */
+const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 320: { top: 20, bottom: 0 } };
+
 /** VARIANT, such as "ja-dark" or "320", narrows each dimension of which it names a value. */
 function selectVariants<Value extends string | number>(values: Value[]) {
   const requestedValues = process.env.VARIANT?.split(/[-,]/) ?? [];
@@ -50,14 +53,20 @@ async function saveStableScreenshot(page: Page, filePath: string) {
 }
 
 async function captureVariants(page: Page, name: string, language: Language) {
-  for (const width of widths) {
+  const session = await page.context().newCDPSession(page);
+  async function emulateScreen(width: keyof typeof SCREEN_SIZES) {
     await page.setViewportSize(SCREEN_SIZES[width]);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS[width] });
+  }
+
+  for (const width of widths) {
+    await emulateScreen(width);
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
       await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}-${colorScheme}-${width}.png`));
     }
   }
-  await page.setViewportSize(SCREEN_SIZES[390]);
+  await emulateScreen(390);
 }
 
 /** Declares a scene. It runs once per language on its own server; scheme and width change without a page load. */
