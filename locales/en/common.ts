@@ -7,6 +7,7 @@ export const common = {
   save: 'Save',
   delete: 'Delete',
   undo: 'Undo',
+  showMore: 'Show more',
   loading: 'Loading',
   signIn: 'Sign in',
   signInRequired: 'Sign in to continue',

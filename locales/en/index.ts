@@ -1,3 +1,4 @@
+import { admin } from './admin';
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { chat } from './chat';
@@ -5,6 +6,8 @@ import { comments } from './comments';
 import { common } from './common';
 import { errors } from './errors';
 import { forms } from './forms';
+import { legal } from './legal';
+import { moderation } from './moderation';
 import { photos } from './photos';
 import { posts } from './posts';
 import { predictions } from './predictions';
@@ -16,6 +19,7 @@ import { statusReport } from './statusReport';
 import { time } from './time';
 
 export const en = {
+  admin,
   alerts,
   auth,
   chat,
@@ -23,6 +27,8 @@ export const en = {
   common,
   errors,
   forms,
+  legal,
+  moderation,
   photos,
   posts,
   predictions,

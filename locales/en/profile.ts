@@ -52,6 +52,7 @@ export const profile = {
       'This can’t be undone. Your profile and photos are erased, and your messages stay under the name “Deleted user”.',
     deleteMessages: 'Also delete my messages',
     subscription: 'A subscription isn’t cancelled by this. Cancel it in the App Store or Google Play.',
+    inProgress: 'Deleting your account…',
     done: 'Your account was deleted',
   },
 };

@@ -7,6 +7,7 @@ export const common = {
   save: '保存',
   delete: '削除',
   undo: '元に戻す',
+  showMore: 'もっと見る',
   loading: '読み込み中',
   signIn: 'ログイン',
   signInRequired: 'ログインが必要です',

@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import type { JapaneseCatalog } from '../types';
+import { admin } from './admin';
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { chat } from './chat';
@@ -7,6 +8,8 @@ import { comments } from './comments';
 import { common } from './common';
 import { errors } from './errors';
 import { forms } from './forms';
+import { legal } from './legal';
+import { moderation } from './moderation';
 import { photos } from './photos';
 import { posts } from './posts';
 import { predictions } from './predictions';
@@ -18,6 +21,7 @@ import { statusReport } from './statusReport';
 import { time } from './time';
 
 export const ja: JapaneseCatalog<typeof en> = {
+  admin,
   alerts,
   auth,
   chat,
@@ -25,6 +29,8 @@ export const ja: JapaneseCatalog<typeof en> = {
   common,
   errors,
   forms,
+  legal,
+  moderation,
   photos,
   posts,
   predictions,

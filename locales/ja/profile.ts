@@ -51,6 +51,7 @@ export const profile = {
     message: '元には戻せません。プロフィールと写真は消去され、メッセージは「退会したユーザー」として残ります。',
     deleteMessages: 'メッセージも削除する',
     subscription: '定期購入は自動では解約されません。App StoreまたはGoogle Playで解約してください。',
+    inProgress: 'アカウントを削除しています…',
     done: 'アカウントを削除しました',
   },
 };

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Author, ReportQueueItem } from '@/api/generated';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Dialog } from '@/components/common/Dialog';
+import { useModerationActions } from '@/hooks/useModeration';
+import { useOverlay } from '@/hooks/useOverlay';
+import { spacing } from '@/lib/theme';
+
+import { QueueSummary } from './QueueSummary';
+import { ReportedContent } from './ReportedContent';
+import { ReportList } from './ReportList';
+import { RestrictSheet } from './RestrictSheet';
+
+interface QueueCardProps {
+  item: ReportQueueItem;
+  restrictedUserIds: string[];
+}
+
+/** One reported post or comment, with its reports and the administrator's actions. */
+export function QueueCard({ item, restrictedUserIds }: QueueCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { openOverlay } = useOverlay();
+  const { dismissReports, removeContent, restrictUser, isPending } = useModerationActions();
+  const { author, targetType, state } = item;
+  const buttonProps = { size: 'compact', disabled: isPending, style: styles.action } as const;
+
+  function handleDismiss(): void {
+    openOverlay(
+      <Dialog
+        title={t('admin.dismiss.title')}
+        message={t(`admin.dismiss.message.${state}`)}
+        confirmLabel={t('admin.dismiss.label')}
+        onConfirmPress={() => dismissReports(item)}
+      />,
+    );
+  }
+
+  function handleRemove(): void {
+    openOverlay(
+      <Dialog
+        title={t(`admin.remove.${targetType}.title`)}
+        message={t('admin.remove.message')}
+        confirmLabel={t(`admin.remove.${targetType}.label`)}
+        isDestructive
+        onConfirmPress={() => removeContent(item)}
+      />,
+    );
+  }
+
+  function handleRestrict(user: Author): void {
+    openOverlay(<RestrictSheet user={user} onConfirmPress={(restriction) => restrictUser(user, restriction)} />);
+  }
+
+  return (
+    <Card role="article" style={styles.card}>
+      <QueueSummary item={item} isAuthorRestricted={author !== null && restrictedUserIds.includes(author.id)} />
+      <ReportedContent item={item} />
+      <ReportList item={item} restrictedUserIds={restrictedUserIds} onRestrictPress={handleRestrict} />
+      <View style={styles.actions}>
+        <Button label={t('admin.dismiss.label')} variant="secondary" onPress={handleDismiss} {...buttonProps} />
+        <Button
+          label={t(`admin.remove.${targetType}.label`)}
+          variant="danger"
+          onPress={handleRemove}
+          {...buttonProps}
+        />
+        {author && (
+          <Button
+            label={t('admin.restrict.label')}
+            accessibilityLabel={t('admin.restrict.title', { nickname: author.nickname })}
+            variant="secondary"
+            onPress={() => handleRestrict(author)}
+            {...buttonProps}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Author, NewRestriction } from '@/api/generated';
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { RowGroup } from '@/components/common/RowGroup';
+import { Sheet } from '@/components/common/Sheet';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { Text } from '@/components/common/Text';
+import { useOverlay } from '@/hooks/useOverlay';
+
+/** Null is permanent. */
+const DURATIONS_DAYS = [1, 7, 30, null] as const;
+
+interface RestrictSheetProps {
+  user: Author;
+  onConfirmPress: (restriction: NewRestriction) => void;
+}
+
+export function RestrictSheet({ user, onConfirmPress }: RestrictSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { closeOverlay } = useOverlay();
+  const [durationDays, setDurationDays] = useState<NewRestriction['durationDays']>(1);
+  const [removeRecentPosts, setRemoveRecentPosts] = useState(false);
+
+  function handleConfirm(): void {
+    closeOverlay();
+    onConfirmPress({ durationDays, removeRecentPosts });
+  }
+
+  return (
+    <Sheet title={t('admin.restrict.title', { nickname: user.nickname })}>
+      <Text size="small" tone="textSecondary">
+        {t('admin.restrict.message')}
+      </Text>
+      <RowGroup variant="plain">
+        {DURATIONS_DAYS.map((days) => (
+          <ListRow
+            key={String(days)}
+            label={days === null ? t('admin.restrict.permanent') : t('admin.restrict.days', { count: days })}
+            isSelected={days === durationDays}
+            onPress={() => setDurationDays(days)}
+          />
+        ))}
+      </RowGroup>
+      <SwitchRow
+        label={t('admin.restrict.removeRecentPosts')}
+        value={removeRecentPosts}
+        onValueChange={setRemoveRecentPosts}
+      />
+      <Button
+        label={
+          durationDays === null
+            ? t('admin.restrict.confirmPermanent')
+            : t('admin.restrict.confirm', { count: durationDays })
+        }
+        variant="danger"
+        onPress={handleConfirm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+import { vReportReason } from '@/api/generated/valibot.gen';
+
+export const REPORT_REASONS = vReportReason.options;

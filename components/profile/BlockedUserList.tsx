@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryList } from '@/components/lists/QueryList';
+import { UserCard } from '@/components/lists/UserCard';
+import { useBlockActions } from '@/hooks/useBlockActions';
+import { useBlockedUsers } from '@/hooks/useProfileLists';
+
+export function BlockedUserList(): ReactElement {
+  const { t } = useTranslation();
+  const unblocking = useMutation({ mutationFn: useBlockActions().unblockUser });
+  return (
+    <QueryList
+      query={useBlockedUsers()}
+      getKey={({ id }) => id}
+      renderItem={(user) => (
+        <UserCard
+          user={user}
+          action={{
+            label: t('profile.blockedUsers.unblock'),
+            accessibilityLabel: t('profile.blockedUsers.unblockUser', { nickname: user.nickname }),
+            isLoading: unblocking.isPending && unblocking.variables === user.id,
+            onPress: () => unblocking.mutate(user.id),
+          }}
+        />
+      )}
+      emptyState={{
+        icon: 'people',
+        title: t('profile.blockedUsers.emptyTitle'),
+        message: t('profile.blockedUsers.emptyMessage'),
+      }}
+    />
+  );
+}

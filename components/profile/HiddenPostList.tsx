@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { QueryList } from '@/components/lists/QueryList';
+import { PostCard } from '@/components/posts/PostCard';
+import { usePostActions } from '@/hooks/usePostActions';
+import { usePostList } from '@/hooks/useProfileLists';
+
+export function HiddenPostList(): ReactElement {
+  const { t } = useTranslation();
+  const unhiding = useMutation({ mutationFn: usePostActions().unhidePost });
+  return (
+    <QueryList
+      query={usePostList('listHiddenPosts')}
+      getKey={({ id }) => id}
+      renderItem={(post) => (
+        <PostCard
+          post={post}
+          footer={
+            <Button
+              label={t('profile.hiddenPosts.unhide')}
+              icon="eye-outline"
+              variant="secondary"
+              size="compact"
+              isLoading={unhiding.isPending && unhiding.variables === post.id}
+              onPress={() => unhiding.mutate(post.id)}
+            />
+          }
+        />
+      )}
+      emptyState={{
+        icon: 'eye',
+        title: t('profile.hiddenPosts.emptyTitle'),
+        message: t('profile.hiddenPosts.emptyMessage'),
+      }}
+    />
+  );
+}

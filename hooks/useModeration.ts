@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Author, NewRestriction, ReportQueueItem, Restriction } from '@/api/generated';
+import { useRuntime } from '@/context/RuntimeContext';
+
+import { useListQuery, type ListQuery } from './useListQuery';
+import { useToast } from './useToast';
+
+interface ModerationRequest {
+  send: () => Promise<unknown>;
+  successMessage: string;
+}
+
+interface ModerationActions {
+  dismissReports: (item: ReportQueueItem) => void;
+  removeContent: (item: ReportQueueItem) => void;
+  restrictUser: (user: Author, restriction: NewRestriction) => void;
+  liftRestriction: (user: Author) => void;
+  /** True until the lists show the outcome of the last action. */
+  isPending: boolean;
+}
+
+/** `totalCount` can exceed the items, which the server limits. */
+export function useReportQueue(): ListQuery<ReportQueueItem> & { totalCount: number | undefined } {
+  const { api } = useRuntime();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['admin', 'reports'],
+    queryFn: async () => (await api.listReportQueue()).data,
+    subscribed: useIsFocused(),
+  });
+  return { items: data?.items, totalCount: data?.totalCount, error, refetch };
+}
+
+export function useRestrictions(): ListQuery<Restriction> {
+  const { api } = useRuntime();
+  return useListQuery(['admin', 'restrictions'], async () => (await api.listRestrictions()).data.restrictions);
+}
+
+export function useModerationActions(): ModerationActions {
+  const { t } = useTranslation();
+  const { api, queryClient } = useRuntime();
+  const { showToast, showError } = useToast();
+  const { mutate, isPending } = useMutation({
+    mutationFn: ({ send }: ModerationRequest) => send(),
+    onSuccess: (_response, { successMessage }) => showToast({ type: 'success', message: successMessage }),
+    onError: showError,
+    // Also after a refusal, whose usual cause is that another administrator acted first.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['admin'] }),
+  });
+
+  return {
+    isPending,
+    dismissReports: ({ targetType, targetId }) =>
+      mutate({
+        send: () => api.dismissReports({ path: { targetType, targetId } }),
+        successMessage: t('admin.dismiss.done'),
+      }),
+    removeContent: ({ targetType, targetId }) =>
+      mutate({
+        send: () => api.removeReportedContent({ path: { targetType, targetId } }),
+        successMessage: t(`admin.remove.${targetType}.done`),
+      }),
+    restrictUser: ({ id, nickname }, body) =>
+      mutate({
+        send: () => api.restrictUser({ path: { id }, body }),
+        successMessage: t('admin.restrict.done', { nickname }),
+      }),
+    liftRestriction: ({ id, nickname }) =>
+      mutate({
+        send: () => api.liftRestriction({ path: { id } }),
+        successMessage: t('admin.lift.done', { nickname }),
+      }),
+  };
+}
