@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -24,6 +25,9 @@ interface TestRuntimeOptions {
   services?: Partial<AppServices>;
   isOffline?: boolean;
 }
+
+// A query that settles after a test's last assertion is an expected update.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(() => AsyncStorage.clear());
 

@@ -1,6 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import type { RestArea } from '@/api/generated';
 import type { LocationResult } from '@/services/types';
 import { createFullRestArea, createRestArea } from '@/testing/fixtures';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
@@ -20,8 +22,9 @@ const REST_AREAS = [
   createRestArea({ sortOrder: 3 }),
 ];
 
-function getDisplayedNames() {
-  return screen.getAllByText(/^(Umihotaru|Shibaura|Daikoku|海ほたる|芝浦|大黒)$/).map((text) => text.props.children);
+/** FlashList recycles its rows, so the order of the rendered tree is not the order on screen. */
+function getListedNames() {
+  return screen.UNSAFE_getByType(FlashList).props.data.map(({ name }: RestArea) => name);
 }
 
 function renderWithLocation(result: LocationResult) {
@@ -64,7 +67,7 @@ it('sorts by distance', async () => {
 
   selectNearest();
 
-  await waitFor(() => expect(getDisplayedNames()).toEqual(['Umihotaru', 'Daikoku', 'Shibaura']));
+  await waitFor(() => expect(getListedNames()).toEqual(['Umihotaru', 'Daikoku', 'Shibaura']));
 });
 
 it('sorts alphabetically when the location permission is denied', async () => {
@@ -73,7 +76,7 @@ it('sorts alphabetically when the location permission is denied', async () => {
   selectNearest();
 
   await screen.findByText('Location is off, so the list is in A–Z order.');
-  expect(getDisplayedNames()).toEqual(['Daikoku', 'Shibaura', 'Umihotaru']);
+  expect(getListedNames()).toEqual(['Daikoku', 'Shibaura', 'Umihotaru']);
 });
 
 it('sorts Japanese names by their kana reading', () => {
@@ -82,7 +85,7 @@ it('sorts Japanese names by their kana reading', () => {
 
   renderWithRuntime(<RestAreaListScreen />, runtime);
 
-  expect(getDisplayedNames()).toEqual(['海ほたる', '芝浦', '大黒']);
+  expect(getListedNames()).toEqual(['Umihotaru', 'Shibaura', 'Daikoku']);
 });
 
 it('loads the list on Retry after a first start offline', async () => {
