@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@/lib/time';
 import type { Unsubscribe } from '@/services/types';
+import { subscribeToUserId } from '@/stores/sessionStore';
 
 import type { Runtime } from './createRuntime';
 
@@ -12,12 +13,18 @@ function hasRemovedId(previousIds: string[], ids: string[]): boolean {
 
 /** Keeps the posts of every rest area in sync and cached, until the returned function is called. */
 export function startPostSync(runtime: Runtime): Unsubscribe {
-  const { postSync, postCache, restAreaStore, filterStore, runInBackground } = runtime;
+  const { postSync, postCache, restAreaStore, filterStore, sessionStore, runInBackground } = runtime;
   const refreshTimer = setInterval(() => runInBackground(postSync.syncAllRooms()), CACHE_REFRESH_INTERVAL_MS);
 
   const subscriptions = [
     postSync.start(),
     postCache.start(),
+    // The server filters and redacts posts per viewer, so another user starts from nothing.
+    subscribeToUserId(sessionStore, () => {
+      postSync.clearPosts();
+      runInBackground(postCache.clearRooms());
+      runInBackground(postSync.syncAllRooms());
+    }),
     restAreaStore.subscribe(({ restAreas }, previous) => {
       if ((restAreas?.length ?? 0) > (previous.restAreas?.length ?? 0)) runInBackground(postSync.syncAllRooms());
     }),

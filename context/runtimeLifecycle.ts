@@ -32,8 +32,6 @@ function syncWithServer(runtime: Runtime): void {
 /** Nothing that was loaded for one member may be shown to the next. */
 function handleUserChange(runtime: Runtime, userId: string | null): void {
   runtime.services.crashReporter.setUserId(userId);
-  runtime.postSync.clearPosts();
-  runtime.runInBackground(runtime.postCache.clearRooms());
   runtime.filterStore.setState(EMPTY_FILTERS);
   runtime.reportCooldownStore.setState({ endsAtMsByRestAreaId: {} });
   runtime.runInBackground(runtime.queryClient.resetQueries());
@@ -52,6 +50,8 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   const clockTimer = setInterval(clockStore.getState().tick, CLOCK_TICK_MS);
 
   const subscriptions = [
+    // First, so that the posts are cleared before the queries that refill them are reset.
+    startPostSync(runtime),
     subscribeToUserId(sessionStore, (userId) => handleUserChange(runtime, userId)),
     sessionStore.subscribe(({ token }, previous) => {
       if (token !== previous.token) connectionStore.getState().reconnect();
@@ -62,7 +62,6 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
         restAreaStore.setState({ updatedAtMs: clockStore.getState().nowMs });
       }
     }),
-    startPostSync(runtime),
     connectionStore.getState().start(),
   ];
 
