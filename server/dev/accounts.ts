@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { saveRole } from '../src/moderation/user-queries.js';
+import { createPurchase } from '../src/premium/subscription-service.js';
 import type { Services } from '../src/services.js';
 import { upsertUser } from '../src/users/queries.js';
+import { AUTO_RENEWING_RECEIPT } from './fake-purchase-verifiers.js';
+
+function ensureAccount({ db, clock }: Services, googleSubject: string, nickname: string): Promise<string> {
+  return upsertUser(db, { id: randomUUID(), googleSubject, nickname, language: 'en', createdAt: clock.now() });
+}
 
 /** Creates the test accounts that differ from a new member. Any other `dev:<name>` signs up at its first sign-in. */
-export async function ensureDevAccounts({ db, clock }: Services): Promise<void> {
-  await db.runTransaction(async (tx) => {
-    const adminId = await upsertUser(tx, {
-      id: randomUUID(),
-      googleSubject: 'dev:admin',
-      nickname: 'Admin',
-      language: 'en',
-      createdAt: clock.now(),
-    });
-    await saveRole(tx, adminId, 'admin');
-  });
+export async function ensureDevAccounts(services: Services): Promise<void> {
+  const adminId = await ensureAccount(services, 'dev:admin', 'Admin');
+  await services.db.runTransaction((tx) => saveRole(tx, adminId, 'admin'));
+
+  const subscriberId = await ensureAccount(services, 'dev:premium', 'Premium');
+  await createPurchase(services, subscriberId, { receipt: AUTO_RENEWING_RECEIPT, isRestore: true });
 }

@@ -10,6 +10,7 @@ import type { Services } from '../src/services.js';
 import { ensureDevAccounts } from './accounts.js';
 import type { AdjustableClock } from './adjustable-clock.js';
 import { advanceQueuedJobs } from './database.js';
+import type { FakePushGateway } from './fake-push-gateway.js';
 
 const MAX_ADVANCE_SECONDS = (3650 * DAY_MS) / SECOND_MS;
 const clockRequestSchema = z.object({ advanceSeconds: z.number().min(0).max(MAX_ADVANCE_SECONDS) });
@@ -17,6 +18,7 @@ const clockRequestSchema = z.object({ advanceSeconds: z.number().min(0).max(MAX_
 /** The stand-ins that the /dev routes control or inspect. */
 export interface DevControls {
   clock: AdjustableClock;
+  pushGateway: FakePushGateway;
 }
 
 async function readJson(c: Context): Promise<unknown> {
@@ -29,7 +31,7 @@ async function readJson(c: Context): Promise<unknown> {
 }
 
 /** The API, with CORS for the browser preview and the /dev routes. */
-export function createDevApp(services: Services, { clock }: DevControls): App {
+export function createDevApp(services: Services, { clock, pushGateway }: DevControls): App {
   const app: App = new Hono();
   app.use(cors({ exposeHeaders: ['Date', 'Retry-After'], maxAge: 3600 }));
 
@@ -48,6 +50,8 @@ export function createDevApp(services: Services, { clock }: DevControls): App {
     await job.run(services, await readJson(c));
     return c.body(null, 204);
   });
+
+  app.get('/dev/pushes', (c) => c.json({ pushes: pushGateway.pushes }));
 
   // Keeps the special accounts available after one of them has been deleted in the app.
   app.delete('/me', async (_c, next) => {

@@ -19,6 +19,8 @@ import {
   getLatestChangeTime,
 } from './database.js';
 import { createFakeIdTokenVerifier } from './fake-id-token-verifier.js';
+import { createFakeReceiptVerifier, createFakeRewardVerifier } from './fake-purchase-verifiers.js';
+import { createFakePushGateway } from './fake-push-gateway.js';
 
 const devConfigSchema = serverConfigSchema.extend({
   MEDIA_DIRECTORY: z.string().default(fileURLToPath(new URL('../.media', import.meta.url))),
@@ -34,15 +36,19 @@ await runEntryPoint(async () => {
   await migrateDatabase(config.DATABASE_URL, logger);
 
   const clock = createAdjustableClock(systemClock);
+  const pushGateway = createFakePushGateway(clock);
   const services = createServices(config, {
     clock,
     logger,
     idTokenVerifier: createFakeIdTokenVerifier(),
     mediaStore: createFileMediaStore(config.MEDIA_DIRECTORY),
+    pushGateway,
+    receiptVerifier: createFakeReceiptVerifier(clock),
+    rewardVerifier: createFakeRewardVerifier(),
   });
   // An earlier run may have advanced its clock, and the stored posts must not lie in the future.
   clock.advance(Math.max(0, (await getLatestChangeTime(services.db)).getTime() - Date.now()));
   await ensureDevAccounts(services);
 
-  await runServer(services, createDevApp(services, { clock }));
+  await runServer(services, createDevApp(services, { clock, pushGateway }));
 });

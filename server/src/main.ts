@@ -5,6 +5,8 @@ import { systemClock } from './common/time.js';
 import { parseConfig, productionConfigSchema } from './config.js';
 import { assertDatabaseMigrated } from './db/migrations.js';
 import { createFileMediaStore } from './media/media-store.js';
+import { createLoggingPushGateway } from './notifications/push-gateway.js';
+import { refusingVerifier } from './premium/verifiers.js';
 import { runServer } from './server.js';
 import { createServices } from './services.js';
 
@@ -12,11 +14,15 @@ await runEntryPoint(async () => {
   const config = parseConfig(productionConfigSchema, process.env);
   await assertDatabaseMigrated(config.DATABASE_URL);
 
+  const logger = createLogger(config.LOG_LEVEL);
   const services = createServices(config, {
     clock: systemClock,
-    logger: createLogger(config.LOG_LEVEL),
+    logger,
     idTokenVerifier: createGoogleIdTokenVerifier(config.GOOGLE_CLIENT_IDS),
     mediaStore: createFileMediaStore(config.MEDIA_DIRECTORY),
+    pushGateway: createLoggingPushGateway(logger),
+    receiptVerifier: refusingVerifier,
+    rewardVerifier: refusingVerifier,
   });
   await runServer(services);
 });

@@ -5,6 +5,8 @@ import type { ServerConfig } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
 import { createAddressLimiter, type AddressLimiter } from './http/address-limiter.js';
 import type { MediaStore } from './media/media-store.js';
+import type { PushGateway } from './notifications/push-gateway.js';
+import type { Reward, Subscription, Verifier } from './premium/verifiers.js';
 import { createRestAreaCache, type RestAreaCache } from './rest-areas/cache.js';
 
 /** What each entry point chooses: real adapters in production, stand-ins in development and tests. */
@@ -13,6 +15,9 @@ export interface Adapters {
   logger: Logger;
   idTokenVerifier: IdTokenVerifier;
   mediaStore: MediaStore;
+  pushGateway: PushGateway;
+  receiptVerifier: Verifier<Subscription>;
+  rewardVerifier: Verifier<Reward>;
 }
 
 /** The dependencies of routes, socket handlers and jobs. A process has one instance. */

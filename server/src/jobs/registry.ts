@@ -1,5 +1,8 @@
 import { deleteExpiredAccountRecordsJob } from '../auth/jobs.js';
 import { deleteUnusedMediaJob } from '../media/jobs.js';
+import { sendAlertsJob } from '../notifications/jobs.js';
+import { generatePredictionsJob } from '../predictions/jobs.js';
+import { verifySubscriptionsJob } from '../premium/jobs.js';
 import { deleteExpiredQuotaUsesJob } from '../quotas/jobs.js';
 import { announceStatusChangesJob } from '../rest-areas/jobs.js';
 import { eraseDeletedAccountsJob } from '../users/jobs.js';
@@ -11,6 +14,9 @@ export const jobs: Job[] = [
   deleteExpiredQuotaUsesJob,
   deleteUnusedMediaJob,
   eraseDeletedAccountsJob,
+  generatePredictionsJob,
+  sendAlertsJob,
+  verifySubscriptionsJob,
 ];
 
 export function findJob(name: string): Job | undefined {

@@ -12,7 +12,7 @@ import { lockUnrestrictedMember } from '../users/service.js';
 import { countOpenReporters, insertReport, type ReportedContent } from './report-queries.js';
 import type { NewReport } from './schemas.js';
 
-const AUTO_HIDE_REPORTER_COUNT = 3;
+export const AUTO_HIDE_REPORTER_COUNT = 3;
 
 async function fileReport(
   tx: Transaction,

@@ -1,16 +1,17 @@
+import { HOUR_MS, MINUTE_MS } from '../common/time.js';
 import type { Status } from '../rest-areas/schemas.js';
 import { isWithinQuietHours } from './quiet-hours.js';
 import type { NotificationPrefs } from './schemas.js';
 
-export const ALERT_COOLDOWN_MS = 30 * 60_000;
-export const FREE_FOLLOW_LIMIT = 2;
-const MAX_UNKNOWN_GAP_MS = 12 * 3_600_000;
+export const ALERT_COOLDOWN_MS = 30 * MINUTE_MS;
+const FREE_FOLLOW_LIMIT = 2;
+const MAX_UNKNOWN_GAP_MS = 12 * HOUR_MS;
 /** Bounds the retries, and keeps an outage from ending in a burst of old news. */
-const MAX_ALERT_AGE_MS = 60 * 60_000;
+const MAX_ALERT_AGE_MS = HOUR_MS;
 
 export type KnownStatus = Exclude<Status, 'unknown'>;
 
-export interface StatusTransition {
+export interface StatusChange {
   /** The last status other than Unknown, or null if the rest area never had one. */
   lastKnownStatus: KnownStatus | null;
   /** When `lastKnownStatus` gave way to Unknown, or null if it held until this change. */
@@ -26,8 +27,14 @@ export interface PendingAlert extends NotificationPrefs {
   lastSentStatus: KnownStatus | null;
   notifyFull: boolean;
   notifyOpen: boolean;
-  isPaused: boolean;
+  /** The number of the member's follows that are older than this one. */
+  followIndex: number;
+  isPremium: boolean;
   pushTokens: string[];
+}
+
+export function isFollowPaused(followIndex: number, isPremium: boolean): boolean {
+  return !isPremium && followIndex >= FREE_FOLLOW_LIMIT;
 }
 
 function isUnavailable(status: Status | null): boolean {
@@ -35,7 +42,7 @@ function isUnavailable(status: Status | null): boolean {
 }
 
 /** Whether a change of status is news to followers: entering Full or Closed, or leaving them for Open or Crowded. */
-export function isAlertingTransition({ lastKnownStatus, unknownSince, status, changedAt }: StatusTransition): boolean {
+export function isAlertingChange({ lastKnownStatus, unknownSince, status, changedAt }: StatusChange): boolean {
   if (status === 'unknown') return false;
   if (isUnavailable(status)) return true;
 
@@ -50,7 +57,8 @@ function wasDeferred({ changedAt, lastSentAt }: PendingAlert): boolean {
 /** Decides, once the follower's cooldown has ended, whether to send the current `status` or to drop the alert. */
 export function shouldSendAlert(alert: PendingAlert, status: KnownStatus, now: Date): boolean {
   const isToggleOn = isUnavailable(status) ? alert.notifyFull : alert.notifyOpen;
-  const isReachable = alert.enabled && !alert.isPaused && alert.pushTokens.length > 0;
+  const isReachable =
+    alert.enabled && !isFollowPaused(alert.followIndex, alert.isPremium) && alert.pushTokens.length > 0;
   const isRepeat = wasDeferred(alert) && status === alert.lastSentStatus;
   const isExpired = now.getTime() - alert.changedAt.getTime() > MAX_ALERT_AGE_MS;
   return isToggleOn && isReachable && !isRepeat && !isExpired && !isWithinQuietHours(now, alert);

@@ -14,18 +14,20 @@ import type { ClosureHistory } from './schemas.js';
 const DAY_START_MINUTE = 6 * 60;
 const MIN_CLOSED_DAY_COUNT = 2;
 
+export interface ObservedDays {
+  firstDayStart: Date;
+  dayCount: number;
+}
+
 export function getClosureDate(instant: Date): string {
   const date = getJapanDate(instant);
   return getJapanMinuteOfDay(instant) < DAY_START_MINUTE ? addDays(date, -1) : date;
 }
 
-/** The starts of the first and the last observed day. The running day is left out, since it may still close. */
-export function getObservedDayStarts(now: Date): { firstDayStart: Date; lastDayStart: Date } {
-  const runningDate = getClosureDate(now);
-  return {
-    firstDayStart: getJapanInstant(addDays(runningDate, -7 * HISTORY_WEEK_COUNT), DAY_START_MINUTE),
-    lastDayStart: getJapanInstant(addDays(runningDate, -1), DAY_START_MINUTE),
-  };
+/** The running day is left out, since a closure may still come. */
+export function getObservedDays(now: Date): ObservedDays {
+  const dayCount = 7 * HISTORY_WEEK_COUNT;
+  return { firstDayStart: getJapanInstant(addDays(getClosureDate(now), -dayCount), DAY_START_MINUTE), dayCount };
 }
 
 function getMinutesSinceDayStart(instant: Date): number {

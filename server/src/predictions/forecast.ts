@@ -48,6 +48,10 @@ export function forecastWeek(totals: HourlyTotal[]): WeekdayForecast[] {
   });
 }
 
+export function createEmptyForecast(weekday: number): WeekdayForecast {
+  return { weekday, hourly: HOURS.map(() => null), sampleCounts: HOURS.map(() => 0) };
+}
+
 export function getPeakLevel(hourly: (number | null)[]): number | null {
   const levels = hourly.filter((level) => level !== null);
   return levels.length === 0 ? null : Math.max(...levels);

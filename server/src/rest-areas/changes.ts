@@ -1,4 +1,5 @@
 import type { Transaction } from '../db/database.js';
+import { queueAlert } from '../notifications/outbox.js';
 import { publishEvents } from '../realtime/events.js';
 import type { Services } from '../services.js';
 import {
@@ -8,15 +9,7 @@ import {
   swapAnnouncedStatus,
 } from './change-queries.js';
 import { selectStatusReports } from './queries.js';
-import type { Status } from './schemas.js';
-import { deriveStatus } from './status.js';
-
-export interface StatusTransition {
-  restAreaId: string;
-  previousStatus: Status;
-  status: Status;
-  changedAt: Date;
-}
+import { deriveStatus, type StatusTransition } from './status.js';
 
 /**
  * Every change of a derived status passes through here exactly once across all processes, inside the transaction of
@@ -24,7 +17,7 @@ export interface StatusTransition {
  */
 function handleStatusTransition(services: Services, tx: Transaction, transition: StatusTransition): Promise<void> {
   tx.afterCommit(() => services.logger.info(transition, 'status changed'));
-  return Promise.resolve();
+  return queueAlert(tx, transition);
 }
 
 /**

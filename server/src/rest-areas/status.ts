@@ -24,6 +24,13 @@ export interface DerivedStatus {
   nextWeightChangeAt: Date | null;
 }
 
+export interface StatusTransition {
+  restAreaId: string;
+  previousStatus: Status;
+  status: Status;
+  changedAt: Date;
+}
+
 function getWeight({ createdAt }: StatusReportRecord, now: Date): number {
   const ageMs = now.getTime() - createdAt.getTime();
   if (ageMs < FULL_WEIGHT_MS) return 1;

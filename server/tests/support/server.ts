@@ -6,6 +6,8 @@ import { runOnce } from 'graphile-worker';
 import { test } from 'vitest';
 import { createDevApp } from '../../dev/app.js';
 import { createFakeIdTokenVerifier } from '../../dev/fake-id-token-verifier.js';
+import { createFakeReceiptVerifier, createFakeRewardVerifier } from '../../dev/fake-purchase-verifiers.js';
+import { createFakePushGateway } from '../../dev/fake-push-gateway.js';
 import type { SignInResult } from '../../src/auth/schemas.js';
 import { createLogger } from '../../src/common/logger.js';
 import { parseConfig, serverConfigSchema } from '../../src/config.js';
@@ -36,14 +38,22 @@ export async function createTestServer({ env, adapters, hasDevRoutes }: TestServ
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'aiteru-media-'));
   const clock = createTestClock();
   const logLines: string[] = [];
+  const pushGateway = createFakePushGateway(clock);
+  const receiptVerifier = createFakeReceiptVerifier(clock);
   const services = createServices(config, {
     clock,
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
     idTokenVerifier: createFakeIdTokenVerifier(),
     mediaStore: createFileMediaStore(mediaDirectory),
+    pushGateway,
+    receiptVerifier,
+    rewardVerifier: createFakeRewardVerifier(),
     ...adapters,
   });
-  const runningServer = await startServer(services, hasDevRoutes ? createDevApp(services, { clock }) : undefined);
+  const runningServer = await startServer(
+    services,
+    hasDevRoutes ? createDevApp(services, { clock, pushGateway }) : undefined,
+  );
   const baseUrl = `http://127.0.0.1:${runningServer.port}`;
   const guest = createClient(baseUrl);
 
@@ -59,6 +69,8 @@ export async function createTestServer({ env, adapters, hasDevRoutes }: TestServ
     mediaDirectory,
     clock,
     logLines,
+    pushGateway,
+    receiptVerifier,
     services,
     guest,
     createMember,

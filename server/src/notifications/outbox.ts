@@ -1,0 +1,22 @@
+import type { Transaction } from '../db/database.js';
+import { enqueueJob } from '../jobs/job.js';
+import type { StatusTransition } from '../rest-areas/status.js';
+import { isAlertingChange } from './alert-rules.js';
+import { findUnknownPeriod, insertOutboxEntry, saveUnknownPeriod } from './outbox-queries.js';
+
+export const SEND_ALERTS_JOB_NAME = 'send-alerts';
+
+/** Runs in the transaction that changed the status, so its cost must not depend on the number of followers. */
+export async function queueAlert(tx: Transaction, transition: StatusTransition): Promise<void> {
+  const { restAreaId, previousStatus, status, changedAt } = transition;
+  if (status === 'unknown' && previousStatus !== 'unknown') {
+    return saveUnknownPeriod(tx, restAreaId, { lastKnownStatus: previousStatus, unknownSince: changedAt });
+  }
+
+  const previous =
+    previousStatus === 'unknown' ? await findUnknownPeriod(tx, restAreaId) : { lastKnownStatus: previousStatus };
+  if (isAlertingChange({ lastKnownStatus: null, unknownSince: null, ...previous, status, changedAt })) {
+    await insertOutboxEntry(tx, restAreaId, changedAt);
+    await enqueueJob(tx, SEND_ALERTS_JOB_NAME);
+  }
+}
