@@ -21,6 +21,7 @@ import {
 import { createFakeIdTokenVerifier } from './fake-id-token-verifier.js';
 import { createFakeReceiptVerifier, createFakeRewardVerifier } from './fake-purchase-verifiers.js';
 import { createFakePushGateway } from './fake-push-gateway.js';
+import { seedSampleData } from './sample-data/seed.js';
 
 const devConfigSchema = serverConfigSchema.extend({
   MEDIA_DIRECTORY: z.string().default(fileURLToPath(new URL('../.media', import.meta.url))),
@@ -49,6 +50,7 @@ await runEntryPoint(async () => {
   // An earlier run may have advanced its clock, and the stored posts must not lie in the future.
   clock.advance(Math.max(0, (await getLatestChangeTime(services.db)).getTime() - Date.now()));
   await ensureDevAccounts(services);
+  if (config.SEED_SAMPLE_DATA) await seedSampleData(services);
 
   await runServer(services, createDevApp(services, { clock, pushGateway }));
 });
