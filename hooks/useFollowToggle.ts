@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import type { Follow, FollowUpdate, RestArea } from '@/api/generated';
+import type { FollowUpdate, RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 
 import { useFollows } from './useFollows';
@@ -40,12 +40,16 @@ export function useFollowToggle(restArea: RestArea): FollowToggle {
     }
   }
 
-  function handleFollowed(savedFollow: Follow | null): void {
+  function startFollowing(): void {
     const permissionRequest = pushStore.getState().requestPermission();
-    runInBackground(permissionRequest.finally(() => showFollowToast(savedFollow?.isPaused === true)));
+    runInBackground(permissionRequest);
+    update({ restAreaId, toggles: {} }, (savedFollow) => {
+      const showOutcome = (): void => showFollowToast(savedFollow?.isPaused === true);
+      permissionRequest.then(showOutcome, showOutcome);
+    });
   }
 
-  function unfollow({ notifyFull, notifyOpen }: FollowUpdate): void {
+  function stopFollowing({ notifyFull, notifyOpen }: FollowUpdate): void {
     const undo = (): void => update({ restAreaId, toggles: { notifyFull, notifyOpen } });
     const action = { label: t('common.undo'), onPress: undo };
     showToast({ type: 'info', message: t('alerts.follow.unfollowed', { name }), action });
@@ -54,7 +58,6 @@ export function useFollowToggle(restArea: RestArea): FollowToggle {
 
   return {
     isFollowing: follow !== undefined,
-    toggleFollow: () =>
-      follow ? unfollow(follow) : requireMember(() => update({ restAreaId, toggles: {} }, handleFollowed)),
+    toggleFollow: () => (follow ? stopFollowing(follow) : requireMember(startFollowing)),
   };
 }
