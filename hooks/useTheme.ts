@@ -1,13 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useRuntime } from '@/context/RuntimeContext';
+import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { colorsByScheme, type Colors, type ColorScheme } from '@/lib/colors';
 
 export function useTheme(): { scheme: ColorScheme; colors: Colors } {
-  const appearance = useStore(useRuntime().settingsStore, (state) => state.appearance);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const scheme = useContext(ColorSchemeContext);
   return { scheme, colors: colorsByScheme[scheme] };
 }
 

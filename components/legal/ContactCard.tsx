@@ -42,12 +42,7 @@ export function ContactCard(): ReactElement {
           </Text>
         </View>
       )}
-      <Button
-        label={t('legal.contact.write')}
-        variant="secondary"
-        size="compact"
-        onPress={handleWriteEmail}
-      />
+      <Button label={t('legal.contact.write')} variant="secondary" size="compact" onPress={handleWriteEmail} />
     </SectionCard>
   );
 }

@@ -8,7 +8,7 @@ import { useOverlay } from '@/hooks/useOverlay';
 import type { RestAreaOrder } from '@/hooks/useRestAreaOrder';
 import { SORT_MODES, type SortMode } from '@/lib/restAreaOrder';
 
-const SORT_ICONS: Record<SortMode, IconName> = { featured: 'swap-vertical', distance: 'navigate', name: 'text' };
+const SORT_ICONS: Record<SortMode, IconName> = { featured: 'sparkles', distance: 'navigate', name: 'swap-vertical' };
 
 interface SortButtonProps {
   order: RestAreaOrder;
