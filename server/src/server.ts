@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp, type App } from './app.js';
 import { OperatorError, waitForShutdownSignal } from './common/process.js';
@@ -20,10 +20,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-async function closeHttpServer(httpServer: Server): Promise<void> {
+async function closeHttpServer(httpServer: Server, connections: Set<Socket>): Promise<void> {
   // close() alone leaves a keep-alive connection open if it becomes idle afterwards.
   const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // closeAllConnections() would miss a websocket whose client no longer answers.
+  const timeoutTimer = setTimeout(() => connections.forEach((socket) => socket.destroy()), SHUTDOWN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
   clearInterval(idleTimer);
   clearTimeout(timeoutTimer);
@@ -36,6 +37,10 @@ export async function startServer(services: Services, app: App = createApp(servi
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     (request, response) => void handleRequest(request, response),
   );
+  const connections = new Set<Socket>();
+  httpServer.on('connection', (socket) => {
+    connections.add(socket.once('close', () => connections.delete(socket)));
+  });
   const realtime = await startRealtime(services, httpServer);
 
   const { PORT } = services.config;
@@ -46,7 +51,7 @@ export async function startServer(services: Services, app: App = createApp(servi
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([closeHttpServer(httpServer), realtime.stop()]);
+      await Promise.all([closeHttpServer(httpServer, connections), realtime.stop()]);
     },
   };
 }

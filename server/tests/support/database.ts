@@ -22,3 +22,7 @@ export async function createTestDatabase() {
   await runMaintenanceQuery(`CREATE DATABASE ${getDatabaseName(databaseUrl)} TEMPLATE ${inject('templateName')}`);
   return databaseUrl;
 }
+
+export async function dropTestDatabase(databaseUrl: string) {
+  await runMaintenanceQuery(`DROP DATABASE ${getDatabaseName(databaseUrl)} WITH (FORCE)`);
+}

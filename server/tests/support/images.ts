@@ -6,6 +6,6 @@ export function createImage(width = 64, height = 48) {
 
 export function createUploadForm(content: Uint8Array | string, fileName = 'photo.jpg') {
   const form = new FormData();
-  form.set('file', new File([content], fileName, { type: 'image/jpeg' }));
+  form.set('file', new File([Buffer.from(content)], fileName, { type: 'image/jpeg' }));
   return form;
 }

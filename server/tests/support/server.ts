@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runOnce } from 'graphile-worker';
-import { test } from 'vitest';
+import { onTestFinished, test } from 'vitest';
 import { createDevApp } from '../../dev/app.js';
 import { createFakeIdTokenVerifier } from '../../dev/fake-id-token-verifier.js';
 import { createFakeReceiptVerifier, createFakeRewardVerifier } from '../../dev/fake-purchase-verifiers.js';
@@ -19,7 +19,7 @@ import { startServer } from '../../src/server.js';
 import { createServices, type Adapters } from '../../src/services.js';
 import { createClient, expectSuccess } from './client.js';
 import { createTestClock } from './clock.js';
-import { createTestDatabase } from './database.js';
+import { createTestDatabase, dropTestDatabase } from './database.js';
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 export type TestMember = Awaited<ReturnType<TestServer['createMember']>>;
@@ -92,8 +92,16 @@ export async function createTestServer({ env, adapters, hasDevRoutes }: TestServ
       await runningServer.stop();
       await services.db.close();
       await rm(mediaDirectory, { recursive: true, force: true });
+      if (!env?.DATABASE_URL) await dropTestDatabase(databaseUrl);
     },
   };
+}
+
+/** For a test that needs other options than the `server` fixture has. Stops the server when the test ends. */
+export async function startTestServer(options: TestServerOptions) {
+  const server = await createTestServer(options);
+  onTestFinished(() => server.stop());
+  return server;
 }
 
 /** `it` with a fresh `server`, and with a signed-in `member` and `admin` for the tests that name them. */
