@@ -1,7 +1,18 @@
+import type { InfiniteData } from '@tanstack/react-query';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useStore } from 'zustand';
 
-import type { NewReport } from '@/api/generated';
+import type { Comment, CommentPage, NewReport, Post } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+
+/** The comment, or else the post, if the screen beneath has loaded it. */
+export function useReportTarget(postId: string, commentId: string | undefined): Post | Comment | undefined {
+  const { postStore, queryClient } = useRuntime();
+  const post = useStore(postStore, ({ postsById }) => postsById.get(postId));
+  if (commentId === undefined) return post;
+  const pages = queryClient.getQueryData<InfiniteData<CommentPage>>(['comments', postId])?.pages;
+  return pages?.flatMap(({ comments }) => comments).find(({ id }) => id === commentId);
+}
 
 /** Returns the function that reports the comment, or else the post, and hides it for the reporter. */
 export function useReportContent(postId: string, commentId: string | undefined): (report: NewReport) => Promise<void> {

@@ -15,6 +15,8 @@ const ROUTE_LIMITS = { minLength: 0, maxLength: 60 };
 const MAX_ID_LENGTH = 40;
 const MAX_URL_LENGTH = 500;
 const MAX_SORT_ORDER = 9999;
+/** Leaves room to order another rest area in between. */
+const SORT_ORDER_STEP = 10;
 const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
 function normalizeAscii(text: string): string {
@@ -58,7 +60,7 @@ export function createRestAreaSchema(t: TFunction): ObjectSchema<RestAreaValues>
 /** The values of a new rest area, which is ordered after `records`. */
 export function createEmptyValues(records: RestAreaRecord[]): RestAreaValues {
   const lastSortOrder = Math.max(0, ...records.map(({ sortOrder }) => sortOrder));
-  const sortOrder = String(lastSortOrder + 1);
+  const sortOrder = String(lastSortOrder + SORT_ORDER_STEP);
   return {
     id: '',
     name: '',

@@ -73,19 +73,49 @@ export const legal = {
       },
       content: {
         title: 'What you post',
-        items: ['Status reports, messages, comments and photos are public, with their time.'],
+        items: [
+          'Status reports, messages, comments and photos are public, with their time, and stay until you or an administrator delete them. Status reports also feed the forecast. Location and other metadata are removed from photos.',
+          'Deleting erases the text at once, except a copy kept in a report. A record of who posted, where, when and which status stays, but isn’t used. The photo is erased within 25 hours, or once its reports are closed. So is a replaced profile photo, or an upload you never posted.',
+          'Your likes, hidden posts and blocked members are kept until you undo them. Others see only the number of likes.',
+        ],
       },
       moderation: {
         title: 'Reports and restrictions',
-        items: ['A report stores its reason, your note and the reported text.'],
+        items: [
+          'A report stores who sent it, when, the reason, the note and the text as it was. Only administrators see it. It is kept after it is closed.',
+          'We store any restriction on your account, and keep a permanent log of what administrators did, when, and to which post or member ID.',
+        ],
       },
-      features: { title: 'Alerts and Premium', items: ['We store the rest areas you follow and your purchases.'] },
+      features: {
+        title: 'Alerts and Premium',
+        items: [
+          'Until you delete your account we keep the rest areas you follow, your alert settings and quiet hours, and the last alert sent for each rest area. Your phone’s push token is kept until you sign out.',
+          'For as long, we keep each subscription’s store receipt and each pass’s ad reference, with their dates. We never see your payment details.',
+        ],
+      },
       technical: {
         title: 'Technical records',
-        items: ['Crash reports go to Sentry with the app version and your member ID.'],
+        items: [
+          'A sign-in is stored as a hash until you sign out, or for 90 days after its last use. The times of your recent actions are kept for up to 2 hours to enforce the posting limits.',
+          'Your IP address is held in memory for a minute to limit floods of requests, and isn’t stored. The server’s log has each request’s time, path and result, but not who sent it or what it said.',
+          'If the app crashes, the error, its time, the app version and your member ID go to Sentry, which keeps them for up to 90 days.',
+        ],
       },
-      device: { title: 'On your phone', items: ['Your location never leaves your phone.'] },
-      deletion: { title: 'Deleting your account', items: ['Choose Delete account in Profile.'] },
+      device: {
+        title: 'On your phone',
+        items: [
+          'Your location is used only to sort by distance, and never leaves your phone.',
+          'The app keeps your sign-in, settings, drafts, hidden and blocked lists, the rest area list, the latest 50 messages of each chat and photos you viewed. Signing out removes your sign-in, drafts and lists.',
+        ],
+      },
+      deletion: {
+        title: 'Deleting your account',
+        items: [
+          'Choose Delete account in Profile. At once you are signed out everywhere, your photos stop being shown, and your posts and comments show “Deleted user”. You can choose to delete them too.',
+          'Normally within minutes, and always within 30 days, we erase your profile, photos, likes, lists, alert settings, purchase records, your report notes and the copies of your text in reports.',
+          'We keep a SHA-256 hash of your Google identifier, with any restriction and the time of your next free pass, for 30 days or until the restriction ends, so that signing up again resets neither. After a permanent restriction it is kept permanently.',
+        ],
+      },
     },
   },
 };
