@@ -6,11 +6,10 @@ import { shouldSendAlert, type KnownStatus } from './alert-rules.js';
 import { composeAlertText } from './alert-text.js';
 import { lockDueAlerts, releaseAlerts, settleAlerts, type DueAlert } from './delivery-queries.js';
 import { fanOutOutbox } from './outbox-queries.js';
-import type { PushResult } from './push-gateway.js';
+import { sendWithTimeout, type PushResult } from './push-gateway.js';
 import { deletePushTokens } from './settings-queries.js';
 
 const BATCH_SIZE = 500;
-const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 type SendableAlert = DueAlert & { status: KnownStatus };
@@ -42,7 +41,7 @@ function sendToDevices({ pushGateway }: Services, alert: SendableAlert): Promise
   const message = { userId, restAreaId, ...composeAlertText(alert, status, language) };
   const attempts = alert.pushTokens.map(async (token): Promise<SendAttempt> => {
     try {
-      return { token, result: await pushGateway.send({ ...message, token }, AbortSignal.timeout(SEND_TIMEOUT_MS)) };
+      return { token, result: await sendWithTimeout(pushGateway, { ...message, token }) };
     } catch (error) {
       return { token, result: 'failed', error };
     }

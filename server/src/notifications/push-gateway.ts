@@ -1,5 +1,9 @@
+import { once } from 'node:events';
 import type { Logger } from '../common/logger.js';
+import { SECOND_MS } from '../common/time.js';
 import type { AlertText } from './alert-text.js';
+
+const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface PushMessage extends AlertText {
   userId: string;
@@ -12,8 +16,16 @@ export interface PushMessage extends AlertText {
 export type PushResult = 'accepted' | 'unregistered';
 
 export interface PushGateway {
-  /** Rejects if the message may be retried, and must do so once `signal` aborts. */
+  /** Rejects if the message may be retried. `signal` aborts when the caller stops waiting. */
   send(message: PushMessage, signal: AbortSignal): Promise<PushResult>;
+}
+
+/** Rejects after the timeout even if the gateway ignores its signal. */
+export async function sendWithTimeout(gateway: PushGateway, message: PushMessage): Promise<PushResult> {
+  const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+  const result = await Promise.race([gateway.send(message, signal), once(signal, 'abort').then(() => null)]);
+  if (!result) throw new Error(`the push gateway did not answer within ${SEND_TIMEOUT_MS} ms`);
+  return result;
 }
 
 /** For a deployment without a push vendor. */
