@@ -51,7 +51,8 @@ export async function createPhone(browser: Browser, serverUrl: string, options: 
     timezoneId: 'America/Los_Angeles',
     reducedMotion: 'reduce',
     geolocation: options.location,
-    permissions: options.location ? ['geolocation'] : [],
+    // Chromium treats a page that `goOffline` has served as public, and would ask before it reaches the test server.
+    permissions: ['local-network-access', ...(options.location ? ['geolocation'] : [])],
     storageState: { cookies: [], origins: [{ origin: appUrl, localStorage: createStorageItems(proxy.url, options) }] },
   });
   const page = await context.newPage();
