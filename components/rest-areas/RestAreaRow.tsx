@@ -8,6 +8,7 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { StatusChip } from '@/components/status/StatusChip';
 import { useNowSelector } from '@/hooks/useClock';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRestAreaLabels } from '@/hooks/useRestArea';
 import { formatDistance } from '@/lib/distance';
 import { isStatusExpired } from '@/lib/status';
@@ -23,6 +24,7 @@ interface RestAreaRowProps {
 
 export const RestAreaRow = memo(function RestAreaRow({ restArea, distanceKm }: RestAreaRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { name, route } = useRestAreaLabels(restArea);
   const { id, status, lastReportAt } = restArea;
   const details = [route, distanceKm === null ? '' : formatDistance(distanceKm)].filter(Boolean).join(' · ');
@@ -39,18 +41,18 @@ export const RestAreaRow = memo(function RestAreaRow({ restArea, distanceKm }: R
       style={styles.card}
     >
       <RestAreaThumbnail restArea={restArea} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text size="large" weight="bold" style={styles.name}>
+      <View style={[styles.content, isNarrow && styles.narrowContent]}>
+        <View style={!isNarrow && styles.labels}>
+          <Text size="large" weight="bold">
             {name}
           </Text>
-          <StatusChip restArea={restArea} />
-        </View>
-        <View style={[styles.line, styles.wrappingLine]}>
           <Text size="small" tone="textSecondary">
             {details}
           </Text>
-          <Text size="caption" tone="textSecondary" style={styles.age}>
+        </View>
+        <View style={isNarrow ? styles.narrowStatus : styles.status}>
+          <StatusChip restArea={restArea} />
+          <Text size="caption" tone="textSecondary">
             {age}
           </Text>
         </View>
@@ -61,9 +63,9 @@ export const RestAreaRow = memo(function RestAreaRow({ restArea, distanceKm }: R
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm, padding: 10, paddingRight: spacing.md },
-  lines: { flex: 1, gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  wrappingLine: { flexWrap: 'wrap' },
-  name: { flex: 1 },
-  age: { marginLeft: 'auto' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  narrowContent: { flexDirection: 'column', alignItems: 'stretch' },
+  labels: { flex: 1, gap: 2 },
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+  narrowStatus: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

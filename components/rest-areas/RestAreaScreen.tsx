@@ -53,8 +53,8 @@ export function RestAreaScreen({ restArea }: RestAreaScreenProps): ReactElement 
       >
         <StatusCard restArea={restArea} onReportPress={handleReport} />
         <PhotoStrip restArea={restArea} />
-        <TodayCard restArea={restArea} />
         <OpenNearby restArea={restArea} />
+        <TodayCard restArea={restArea} />
         {officialUrl !== null && (
           <RowGroup>
             <ListRow icon="open-outline" label={t('restAreas.officialSite')} onPress={() => openLink(officialUrl)} />

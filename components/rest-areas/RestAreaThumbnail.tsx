@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,20 +21,28 @@ interface RestAreaThumbnailProps {
 function LatestPhoto({ photo }: { photo: RestAreaPhoto }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [isLoaded, setIsLoaded] = useState(false);
   const age = useNowSelector((nowMs) => formatShortAge(photo.createdAt, nowMs, t));
   return (
     <>
-      <MediaImage testID="rest-area-thumbnail" url={photo.thumbnailUrl} style={StyleSheet.absoluteFill} />
-      <Text
-        size="caption"
-        weight="bold"
-        color={brandColors.white}
-        align="center"
-        allowFontScaling={false}
-        style={styles.age}
-      >
-        {age}
-      </Text>
+      <MediaImage
+        testID="rest-area-thumbnail"
+        url={photo.thumbnailUrl}
+        onLoad={() => setIsLoaded(true)}
+        style={StyleSheet.absoluteFill}
+      />
+      {isLoaded && (
+        <Text
+          size="caption"
+          weight="bold"
+          color={brandColors.white}
+          align="center"
+          allowFontScaling={false}
+          style={styles.age}
+        >
+          {age}
+        </Text>
+      )}
     </>
   );
 }
@@ -48,7 +56,7 @@ export function RestAreaThumbnail({ restArea }: RestAreaThumbnailProps): ReactEl
       <Text size="title" weight="extraBold" tone="accent" allowFontScaling={false}>
         P
       </Text>
-      {photo && <LatestPhoto photo={photo} />}
+      {photo && <LatestPhoto key={photo.postId} photo={photo} />}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { Divider } from '@/components/common/Divider';
 import { Text } from '@/components/common/Text';
 import { StatusChip } from '@/components/status/StatusChip';
 import { useNowSelector } from '@/hooks/useClock';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsStatusExpired, useStatusSource } from '@/hooks/useRestArea';
 import { spacing } from '@/lib/theme';
 import { formatRelativeTime } from '@/lib/time';
@@ -23,19 +24,21 @@ interface StatusCardProps {
 export function StatusCard({ restArea, onReportPress }: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { id, status, lastReportAt, supportingReport } = restArea;
+  const isNarrow = useIsNarrow();
+  const align = isNarrow ? undefined : 'right';
   const source = useStatusSource(restArea);
   const isCurrent = !useIsStatusExpired(restArea) && status !== 'unknown';
   const lastReportTime = useNowSelector((nowMs) => lastReportAt && formatRelativeTime(lastReportAt, nowMs, t));
   return (
     <Card testID="status-card">
-      <View aria-live="polite" style={styles.summary}>
+      <View aria-live="polite" style={isNarrow ? styles.narrowSummary : styles.summary}>
         <StatusChip restArea={restArea} size="large" />
-        <View style={styles.source}>
-          <Text weight="bold" align="right">
+        <View style={!isNarrow && styles.source}>
+          <Text weight="bold" align={align}>
             {source}
           </Text>
           {isCurrent && (
-            <Text size="small" tone="textSecondary" align="right">
+            <Text size="small" tone="textSecondary" align={align}>
               {t('restAreas.lastReport', { time: lastReportTime })}
             </Text>
           )}
@@ -57,6 +60,7 @@ export function StatusCard({ restArea, onReportPress }: StatusCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  source: { flexGrow: 1, flexBasis: 110 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowSummary: { alignItems: 'flex-start', gap: spacing.sm },
+  source: { flex: 1 },
 });

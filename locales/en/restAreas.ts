@@ -1,6 +1,6 @@
 export const restAreas = {
-  subtitleLive: 'Live · Tokyo expressway rest areas',
-  subtitle: 'Tokyo expressway rest areas',
+  subtitleLive: 'Live · Tokyo rest areas',
+  subtitle: 'Tokyo rest areas',
   empty: { title: 'No rest areas yet', message: 'They’ll appear here as soon as they’re added.', action: 'Refresh' },
   sort: {
     title: 'Sort by',
