@@ -45,10 +45,10 @@ export function OverlayHost({ children }: OverlayHostProps): ReactElement {
       </View>
       {overlay && (
         <View accessibilityViewIsModal onAccessibilityEscape={closeOverlay} style={StyleSheet.absoluteFill}>
-          <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.scrim}>
-            <Pressable role="button" aria-label={t('common.close')} onPress={closeOverlay} style={styles.fill} />
-          </Animated.View>
-          <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: top + spacing.xl }]}>
+          <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top + spacing.xl }]}>
+            <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.scrim}>
+              <Pressable role="button" aria-label={t('common.close')} onPress={closeOverlay} style={styles.fill} />
+            </Animated.View>
             <Fragment key={overlay.id}>{overlay.element}</Fragment>
           </KeyboardAvoidingView>
         </View>
@@ -60,5 +60,4 @@ export function OverlayHost({ children }: OverlayHostProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: brandColors.scrim },
-  content: { flex: 1, pointerEvents: 'box-none' },
 });
