@@ -1,5 +1,6 @@
 import type { AppSocket } from '@/api/createSocket';
 import { emitWithAck } from '@/api/emitWithAck';
+import { hasErrorCode } from '@/api/errors';
 import type { AiteruApi, ListPostsData, Post, PostPage, User } from '@/api/generated';
 import type { Unsubscribe } from '@/services/types';
 
@@ -132,17 +133,24 @@ export function createPostSync(options: PostSyncOptions): PostSync {
       } catch (error) {
         if (signal.aborted) return;
         setSyncError(restAreaId, error);
-        if (isSubscribed(restAreaId)) scheduleRetry(restAreaId);
+        if (isSubscribed(restAreaId) && !hasErrorCode(error, 'NOT_FOUND')) scheduleRetry(restAreaId);
         throw error;
       }
     });
   }
 
+  /** Never rejects, so that one room's failure does not hold up the others. */
+  async function attemptSync(restAreaId: string): Promise<void> {
+    const task = syncRoom(restAreaId);
+    runInBackground(task);
+    await Promise.allSettled([task]);
+  }
+
   /** Live rooms sync at once. The others only refresh the offline cache, so they take turns. */
   async function syncAllRooms(): Promise<void> {
     const liveIds = new Set([...subscriptions].map(({ restAreaId }) => restAreaId));
-    await Promise.all([...liveIds].map(syncRoom));
-    for (const restAreaId of getRestAreaIds()) if (!liveIds.has(restAreaId)) await syncRoom(restAreaId);
+    await Promise.all([...liveIds].map(attemptSync));
+    for (const restAreaId of getRestAreaIds()) if (!liveIds.has(restAreaId)) await attemptSync(restAreaId);
   }
 
   function storePost(post: Post): void {

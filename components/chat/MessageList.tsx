@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ReadyRoom } from '@/hooks/useRoom';
 import { spacing } from '@/lib/theme';
@@ -9,11 +9,9 @@ import { spacing } from '@/lib/theme';
 import { LoadOlderButton } from './LoadOlderButton';
 import { MessageRow } from './MessageRow';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
+import { useFollowLatest } from './useFollowLatest';
 
-/** Within this fraction of the list's height from the bottom, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.2;
-
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: FOLLOW_THRESHOLD };
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 export interface MessageListHandle {
   scrollToLatest(): void;
@@ -24,35 +22,16 @@ interface MessageListProps {
   ref: Ref<MessageListHandle>;
 }
 
-function isNearBottom({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-  return distance <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-}
-
-function countPostsAfter(postIds: string[], postId: string): number {
-  const index = postIds.lastIndexOf(postId);
-  return index === -1 ? 0 : postIds.length - 1 - index;
-}
-
 export function MessageList({ room, ref }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const { postIds, hasOlder, isLoadingOlder, loadOlder } = room;
   const listRef = useRef<FlashListRef<string>>(null);
-  // The newest post at the time the user scrolled up; undefined while they are at the bottom.
-  const [lastSeenPostId, setLastSeenPostId] = useState<string>();
-
-  function scrollToLatest(): void {
-    listRef.current?.scrollToEnd({ animated: true });
-  }
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setLastSeenPostId(isNearBottom(nativeEvent) ? undefined : (lastSeenPostId ?? postIds.at(-1)));
-  }
+  const { newPostCount, scrollToLatest, handleScroll, handleResize } = useFollowLatest(listRef, postIds);
 
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleResize} style={styles.container}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -70,12 +49,11 @@ export function MessageList({ room, ref }: MessageListProps): ReactElement {
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {lastSeenPostId !== undefined && (
-        <ScrollToLatestButton newMessageCount={countPostsAfter(postIds, lastSeenPostId)} onPress={scrollToLatest} />
-      )}
+      {newPostCount !== null && <ScrollToLatestButton newMessageCount={newPostCount} onPress={scrollToLatest} />}
     </View>
   );
 }

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
 import { MessageSkeletons } from '@/components/chat/MessageSkeletons';
-import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Header } from '@/components/common/Header';
 import { HeaderButton } from '@/components/common/HeaderButton';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { navigateBack } from '@/hooks/navigation';
 import { useIsPostShown, usePost, usePostRequest } from '@/hooks/usePost';
 import { useRestAreaName } from '@/hooks/useRestArea';
 
 import { Thread } from './Thread';
+import { UnavailablePost } from './UnavailablePost';
 
 interface ThreadScreenProps {
   postId: string;
@@ -31,16 +30,7 @@ export function ThreadScreen({ postId }: ThreadScreenProps): ReactElement {
   if (hasErrorCode(error, 'NOT_FOUND') || hasErrorCode(error, 'VALIDATION_FAILED')) return <NotFoundScreen />;
 
   function renderPlaceholder(): ReactElement {
-    if (post) {
-      return (
-        <EmptyState
-          icon="eye-off"
-          title={t('comments.unavailable.title')}
-          message={t('comments.unavailable.message')}
-          action={{ label: t('comments.unavailable.action'), onPress: navigateBack }}
-        />
-      );
-    }
+    if (post) return <UnavailablePost postId={postId} />;
     return error ? <ErrorState error={error} onRetryPress={() => void refetch()} /> : <MessageSkeletons rowCount={3} />;
   }
 

@@ -39,7 +39,7 @@ export function PhotoPage({ photo, position, onPostPress, ...handlers }: PhotoPa
     <View style={styles.page}>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={t('photos.photo')} collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
+          <Animated.View style={[styles.photo, photoStyle]}>
             {hasFailed ? (
               <MediaImage key="thumbnail" url={photo.thumbnailUrl} {...imageProps} />
             ) : (
@@ -122,6 +122,7 @@ export function PhotoPage({ photo, position, onPostPress, ...handlers }: PhotoPa
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'space-between', overflow: 'hidden', backgroundColor: brandColors.night },
+  photo: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, backgroundColor: brandColors.scrim },
   label: { flex: 1 },
   footer: { gap: spacing.md, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },

@@ -112,6 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
   },
   ownMeta: { justifyContent: 'flex-end' },

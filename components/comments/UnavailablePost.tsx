@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { useRuntime } from '@/context/RuntimeContext';
+import { navigateBack } from '@/hooks/navigation';
+import { usePostActions } from '@/hooks/usePostActions';
+
+interface UnavailablePostProps {
+  postId: string;
+}
+
+/** Stands in for the thread of a post that is hidden, under review, or by a blocked member. */
+export function UnavailablePost({ postId }: UnavailablePostProps): ReactElement {
+  const { t } = useTranslation();
+  const { unhidePost } = usePostActions();
+  const isHidden = useStore(useRuntime().filterStore, ({ hiddenPostIds }) => hiddenPostIds.includes(postId));
+  const reason = isHidden ? 'hidden' : 'unavailable';
+  return (
+    <EmptyState
+      icon="eye-off"
+      title={t(`comments.${reason}.title`)}
+      message={t(`comments.${reason}.message`)}
+      action={{
+        label: t(`comments.${reason}.action`),
+        onPress: isHidden ? () => void unhidePost(postId) : navigateBack,
+      }}
+    />
+  );
+}
