@@ -1,4 +1,4 @@
-import { CHAT_PATH, getMessage, waitUntilCached } from '../support/chat';
+import { CHAT_PATH, createNumberedPosts, getMessage, waitUntilCached } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 test('messages posted during a disconnection appear in order', async ({ server, openPhone }) => {
@@ -44,4 +44,15 @@ test('a deletion while the chat is closed corrects the cached copy', async ({ se
 
   await expect(getMessage(page, 'Removed')).toBeVisible();
   await waitUntilCached(page, '"state":"deleted"');
+});
+
+test('a chat that has fallen far behind opens at the latest message', async ({ server, openPhone }) => {
+  await (await server.signIn('Kenta')).createChatPost('daikoku', { text: 'Last week' });
+  const { page } = await openPhone({ path: '/rest-areas/daikoku' });
+  await waitUntilCached(page, 'Last week');
+  await createNumberedPosts(server, 200);
+
+  await page.getByRole('button', { name: 'Chat' }).click();
+
+  await expect(page.getByText('Message 200')).toBeInViewport();
 });
