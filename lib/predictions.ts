@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import { addDays, getJapanDate, getWeekday, type CalendarDate } from './calendar';
@@ -13,6 +14,7 @@ export const HOURS_PER_DAY = 24;
 
 const FORECAST_DAY_COUNT = 30;
 const MAX_SUMMARY_RANGE_COUNT = 2;
+const TIME_STEP_MINUTES = 5;
 
 /** In the closure history a day runs from 06:00 to 06:00, so that a night is not split. */
 const CLOSURE_DAY_START_HOUR = 6;
@@ -39,6 +41,12 @@ export function formatLevel(level: Level | null, t: TFunction): string {
 
 export function formatHourRange({ startHour, endHour }: HourRange): string {
   return `${startHour}:00–${endHour}:00`;
+}
+
+/** Rounds "HH:mm" to 5 minutes, since a median of a few reports is no more exact than that. */
+export function roundTime(time: string): string {
+  const clock = dayjs.utc(`1970-01-01T${time}`);
+  return clock.minute(Math.round(clock.minute() / TIME_STEP_MINUTES) * TIME_STEP_MINUTES).format('HH:mm');
 }
 
 export function listForecastDates(today: CalendarDate): CalendarDate[] {

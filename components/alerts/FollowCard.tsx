@@ -79,7 +79,16 @@ export function FollowCard({ restArea, follow, disabled, onChange }: FollowCardP
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  link: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  link: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  name: { flexShrink: 1 },
   notice: { marginTop: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { useNowSelector } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { formatWeekday, type CalendarDate } from '@/lib/calendar';
-import { isClosureWeekdayRelevant } from '@/lib/predictions';
+import { isClosureWeekdayRelevant, roundTime } from '@/lib/predictions';
 import { spacing } from '@/lib/theme';
 
 interface ClosureNoteProps {
@@ -31,7 +31,11 @@ export function ClosureNote({ history, date }: ClosureNoteProps): ReactElement |
         <Text style={styles.text}>
           <Trans
             i18nKey="predictions.closureHistory"
-            values={{ ...history, weekday: formatWeekday(history.weekday, 'dddd', t) }}
+            values={{
+              ...history,
+              weekday: formatWeekday(history.weekday, 'dddd', t),
+              time: roundTime(history.medianTime),
+            }}
             components={{ bold: <Text weight="bold" /> }}
           />
         </Text>

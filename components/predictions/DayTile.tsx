@@ -37,7 +37,7 @@ export function DayTile({ date, level, tone, isHoliday = false, isSelected = fal
       <LevelDots level={level} color={tone.label} />
       {isHoliday && (
         <View style={styles.holidayMark}>
-          <Icon name="flag" size={10} color={colors.accent} />
+          <Icon name="flag" size={9} color={colors.accent} />
         </View>
       )}
     </View>
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     margin: TILE_MARGIN,
     borderRadius: radii.button,
   },
-  holidayMark: { position: 'absolute', top: 2, right: 3 },
+  holidayMark: { position: 'absolute', top: 2, right: 2 },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { brandColors, levelColors } from '@/lib/colors';
+import { levelColors } from '@/lib/colors';
 import { HOURS_PER_DAY, parseLevel } from '@/lib/predictions';
 
 const AXIS_HOURS = [0, 6, 12, 18, 23];
@@ -80,7 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 1,
     paddingVertical: 2,
     borderRadius: 5,
-    backgroundColor: brandColors.transparent,
   },
   selectedColumn: { zIndex: 1, backgroundColor: colors.surfaceTinted, boxShadow: `0 0 0 1.5px ${colors.text}` },
   bar: { height: 3, borderRadius: 4, backgroundColor: colors.inputBorder },

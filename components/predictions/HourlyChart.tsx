@@ -59,7 +59,8 @@ export function HourlyChart({ prediction, currentHour }: HourlyChartProps): Reac
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // iOS does not map role="slider" to the adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t('predictions.chartLabel')}
           aria-valuetext={`${hourLabel}, ${formatLevel(level, t)}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -55,15 +55,21 @@ export function LockedWeeks({ weeks, today, children }: LockedWeeksProps): React
         />
       </View>
       {children}
-      <Card style={styles.prompt}>
-        <View style={styles.promptTitle}>
-          <Icon name="lock-closed" size={18} color={colors.text} />
-          <Text weight="bold" style={styles.promptText}>
-            {t('predictions.unlock.title')}
-          </Text>
-        </View>
-        <Button size="compact" label={t('predictions.unlock.action')} onPress={() => router.push('/unlock')} />
-      </Card>
+      <View style={styles.promptArea}>
+        <Card style={styles.prompt}>
+          <View style={styles.promptTitle}>
+            <Icon name="lock-closed" size={18} color={colors.text} />
+            <Text weight="bold" style={styles.promptText}>
+              {t('predictions.unlock.title')}
+            </Text>
+          </View>
+          <Button
+            size="compact"
+            label={t('predictions.unlock.action')}
+            onPress={() => router.push('/unlock?from=calendar')}
+          />
+        </Card>
+      </View>
     </View>
   );
 }
@@ -72,10 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
   placeholders: { ...StyleSheet.absoluteFillObject, borderRadius: radii.button, overflow: 'hidden' },
   blurTarget: { flex: 1, backgroundColor: colors.surface },
   week: { height: WEEK_HEIGHT },
+  promptArea: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   prompt: {
-    width: '82%',
-    alignSelf: 'center',
-    marginVertical: 'auto',
     gap: spacing.sm,
     padding: spacing.md,
     borderWidth: 1,

@@ -21,6 +21,6 @@ export function WeekRow({ week, renderDay }: WeekRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
+  week: { minHeight: 28, flexDirection: 'row' },
   cell: { flex: 1, justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useIsOffline } from '@/hooks/useConnection';
-import { useIsPremium, useSubscriptionOffer } from '@/hooks/usePremium';
+import { useSubscriptionOffer } from '@/hooks/usePremium';
 import { usePremiumActions, type PremiumAction } from '@/hooks/usePremiumActions';
 import { useUser } from '@/hooks/useUser';
 
@@ -14,15 +14,14 @@ import { RewardAdOption } from './RewardAdOption';
 import { SubscribeOption } from './SubscribeOption';
 
 interface PremiumContentProps {
-  /** The main action once premium applies, for a screen that a locked feature opened. */
-  returnAction?: { label: string; onPress: () => void };
+  /** True when the screen shows a main action of its own, so that Subscribe is secondary. */
+  hasMainAction?: boolean;
 }
 
-export function PremiumContent({ returnAction }: PremiumContentProps): ReactElement {
+export function PremiumContent({ hasMainAction = false }: PremiumContentProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isSubscriber = useUser()?.subscriptionActive === true;
-  const canReturn = useIsPremium() && returnAction !== undefined;
   const hasStore = useSubscriptionOffer().data !== null;
   const { runningAction, hasPendingClaim, runAction } = usePremiumActions();
 
@@ -36,6 +35,8 @@ export function PremiumContent({ returnAction }: PremiumContentProps): ReactElem
 
   return (
     <>
+      <PremiumStatusCard />
+      <BenefitsCard />
       {hasPendingClaim && runningAction === null && (
         <Notice
           icon="time"
@@ -43,12 +44,9 @@ export function PremiumContent({ returnAction }: PremiumContentProps): ReactElem
           action={{ label: t('common.retry'), onPress: () => runAction('confirm') }}
         />
       )}
-      <PremiumStatusCard />
-      {canReturn && <Button {...returnAction} />}
-      <BenefitsCard />
       {!isSubscriber && (
         <>
-          <SubscribeOption isPrimary={!canReturn} {...getButtonProps('subscribe')} />
+          <SubscribeOption isPrimary={!hasMainAction} {...getButtonProps('subscribe')} />
           <RewardAdOption {...getButtonProps('watchAd')} />
           {hasStore && (
             <Button label={t('premium.restore.action')} variant="plain" size="compact" {...getButtonProps('restore')} />

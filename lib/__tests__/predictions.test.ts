@@ -1,6 +1,6 @@
 import { parseHourly } from '@/testing/predictionFixtures';
 
-import { isClosureWeekdayRelevant, listForecastDates, summarizeHours } from '../predictions';
+import { isClosureWeekdayRelevant, listForecastDates, roundTime, summarizeHours } from '../predictions';
 
 describe('summarizeHours', () => {
   it('finds the busiest and the quietest hours', () => {
@@ -36,6 +36,14 @@ describe('summarizeHours', () => {
   it('reports a day without data', () => {
     expect(summarizeHours(parseHourly('-'.repeat(24)))).toEqual({ type: 'noData' });
   });
+});
+
+it.each([
+  ['20:32', '20:30'],
+  ['20:58', '21:00'],
+  ['23:58', '00:00'],
+])('rounds the time %s to %s', (time, expectedTime) => {
+  expect(roundTime(time)).toBe(expectedTime);
 });
 
 it('covers today and the next 29 days', () => {

@@ -23,7 +23,7 @@ export const predictions = {
     noData: 'Not enough reports for an estimate yet. Reports made today count from tomorrow.',
   },
   closureHistory:
-    'Reported closed on <bold>{{closedDayCount}} of the last {{observedDayCount}}</bold> {{weekday}}s, usually from about <bold>{{medianTime}}</bold>',
+    'Reported closed on <bold>{{closedDayCount}} of the last {{observedDayCount}}</bold> {{weekday}}s, usually from about <bold>{{time}}</bold>',
   method: 'Estimated from drivers’ reports of the last 8 weeks. Events and closures can change the picture.',
   unlock: { title: 'See the next 30 days', action: 'Unlock with Premium' },
 };

@@ -1,5 +1,6 @@
 export const premium = {
   backToCalendar: 'Back to the calendar',
+  continue: 'Continue',
   plans: {
     free: {
       label: 'Aiteru Premium',

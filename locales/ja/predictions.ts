@@ -23,7 +23,7 @@ export const predictions = {
     noData: '予測に必要な報告がまだありません。今日の報告は明日から反映されます。',
   },
   closureHistory:
-    '{{weekday}}は<bold>直近{{observedDayCount}}回中{{closedDayCount}}回</bold>、閉鎖の報告あり。<bold>{{medianTime}}</bold>ごろからが目安です',
+    '{{weekday}}は<bold>直近{{observedDayCount}}回中{{closedDayCount}}回</bold>、閉鎖の報告あり。<bold>{{time}}</bold>ごろからが目安です',
   method: '過去8週間の報告をもとにした予測です。イベントや閉鎖により、実際とは異なる場合があります。',
   unlock: { title: '30日分の予測を見る', action: 'プレミアムで見る' },
 };

@@ -1,5 +1,6 @@
 export const premium = {
   backToCalendar: 'カレンダーに戻る',
+  continue: '続ける',
   plans: {
     free: {
       label: 'Aiteru プレミアム',

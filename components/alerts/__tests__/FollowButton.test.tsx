@@ -72,7 +72,7 @@ it('follows after a guest has signed in', async () => {
   const { runtime } = renderButton({ user: null });
   await pressButton('Follow');
 
-  act(() => runtime.sessionStore.setState({ token: 'session-token', user: createUser() }));
+  await act(async () => runtime.sessionStore.setState({ token: 'session-token', user: createUser() }));
   await act(async () => runtime.sessionStore.getState().pendingAction());
 
   expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();

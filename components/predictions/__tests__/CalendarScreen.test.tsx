@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createRestArea, createUser } from '@/testing/fixtures';
@@ -110,7 +111,7 @@ describe('with premium', () => {
 });
 
 describe('the hourly chart', () => {
-  const getChart = () => screen.getByLabelText('Estimate by hour');
+  const getChart = () => screen.getByRole('adjustable', { name: 'Estimate by hour' });
 
   beforeEach(() => renderCalendar(createFreeCalendar(TODAY)));
 
@@ -121,7 +122,7 @@ describe('the hourly chart', () => {
   it('selects the hour under a tap', () => {
     fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width: 240 } } });
 
-    act(() => fireGestureHandler(getByGestureTestId('hourly-chart-tap'), [{ x: 115 }]));
+    act(() => fireGestureHandler(getByGestureTestId('hourly-chart-tap'), [{ state: State.ACTIVE, x: 115 }]));
 
     expect(getChart()).toHaveAccessibilityValue({ text: '11:00–12:00, No data' });
   });

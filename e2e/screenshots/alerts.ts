@@ -1,0 +1,69 @@
+import { reportClosure } from '../support/alerts';
+import { expect } from '../support/fixtures';
+import { defineScene } from '../support/scenes';
+
+defineScene('alerts', async ({ server, openPhone, t, capture }) => {
+  const member = await server.signIn('Hana');
+  for (const restAreaId of ['daikoku', 'umihotaru']) {
+    await member.api.followRestArea({ path: { restAreaId }, body: { notifyFull: restAreaId === 'daikoku' } });
+  }
+  await member.api.updateNotificationPrefs({ body: { enabled: true, quietStart: '22:00', quietEnd: '07:00' } });
+  const { page } = await openPhone({ member, path: '/alerts', devSettings: { pushPermission: 'granted' } });
+  await expect(page.getByText(t('alerts.enabled'))).toBeVisible();
+  await capture(page);
+
+  await page.getByRole('button', { name: '22:00' }).click();
+  await capture(page, 'time-picker');
+
+  await member.api.followRestArea({ path: { restAreaId: 'heiwajima-outbound' }, body: {} });
+  await page.reload();
+  await page.getByText(t('alerts.limit')).scrollIntoViewIfNeeded();
+  await capture(page, 'paused');
+
+  await member.api.updateNotificationPrefs({ body: { enabled: false, quietStart: null, quietEnd: null } });
+  const deniedPhone = await openPhone({ member, path: '/alerts', devSettings: { pushPermission: 'denied' } });
+  await expect(deniedPhone.page.getByText(t('alerts.problems.denied'))).toBeVisible();
+  await capture(deniedPhone.page, 'denied');
+});
+
+defineScene(
+  'alerts-without-follows',
+  async ({ server, openPhone, t, capture }) => {
+    const guest = await openPhone({ path: '/alerts' });
+    await expect(guest.page.getByText(t('alerts.guestMessage'))).toBeVisible();
+    await capture(guest.page, 'guest');
+
+    const { page } = await openPhone({ member: await server.signIn('Mio'), path: '/alerts' });
+    await expect(page.getByText(t('alerts.empty.title'))).toBeVisible();
+    await capture(page, 'empty');
+
+    await page.route('**/me/follows', () => {});
+    await page.reload();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture(page, 'loading');
+
+    await page.route('**/me/follows', (route) => route.abort());
+    await page.reload();
+    await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+    await capture(page, 'error');
+  },
+  { hasSampleData: false },
+);
+
+defineScene(
+  'alert-received',
+  async ({ server, openPhone, t, capture }) => {
+    const { page, pressSheetButton } = await openPhone({
+      member: await server.signIn('Mio'),
+      path: '/rest-areas/daikoku',
+    });
+    await page.getByRole('button', { name: t('alerts.follow.action'), exact: true }).click();
+    const registration = page.waitForResponse('**/me/push-token');
+    await pressSheetButton('Allow');
+    await registration;
+    await reportClosure(server, 'daikoku');
+    await expect(page.getByRole('button', { name: t('alerts.view'), exact: true })).toBeVisible();
+    await capture(page);
+  },
+  { hasSampleData: false },
+);

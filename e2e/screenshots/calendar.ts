@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+
+import { expect } from '../support/fixtures';
+import { defineScene } from '../support/scenes';
+
+const CALENDAR_PATH = '/rest-areas/daikoku/calendar';
+
+defineScene('calendar-free', async ({ server, openPhone, t, capture }) => {
+  await server.advanceToJapanTime('20:14');
+  const { page } = await openPhone({ path: CALENDAR_PATH });
+  await expect(page.getByText(t('predictions.unlock.title'))).toBeVisible();
+  await capture(page);
+
+  const today = dayjs((await server.guestApi.getPredictions({ path: { id: 'daikoku' } })).data.today);
+  await server.advanceMinutes((today.daysInMonth() - today.date()) * 24 * 60);
+  await page.reload();
+  await expect(page.getByText(t('predictions.unlock.title'))).toBeVisible();
+  await capture(page, 'month-end');
+});
+
+defineScene('calendar-premium', async ({ server, openPhone, t, capture }) => {
+  const { page } = await openPhone({ member: await server.signIn('premium'), path: CALENDAR_PATH });
+  await expect(page.getByRole('slider')).toBeVisible();
+  await capture(page);
+
+  await page.getByRole('button', { name: t('predictions.nextMonth') }).dispatchEvent('click');
+  await page
+    .getByRole('button', { name: /Sat|（土）/ })
+    .first()
+    .dispatchEvent('click');
+  await page.getByText(t('predictions.method')).scrollIntoViewIfNeeded();
+  await capture(page, 'day');
+});
+
+defineScene(
+  'calendar-without-data',
+  async ({ server, openPhone, t, capture }) => {
+    const { page } = await openPhone({ member: await server.signIn('premium'), path: CALENDAR_PATH });
+    await expect(page.getByText(t('predictions.summary.noData'))).toBeVisible();
+    await capture(page);
+
+    await page.route('**/predictions', () => {});
+    await page.reload();
+    await expect(page.getByText(t('predictions.title'), { exact: true })).toBeVisible();
+    await capture(page, 'loading');
+
+    await page.route('**/predictions', (route) => route.abort());
+    await page.reload();
+    await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+    await capture(page, 'error');
+  },
+  { hasSampleData: false },
+);

@@ -1,0 +1,55 @@
+import { expect } from '../support/fixtures';
+import { defineScene } from '../support/scenes';
+
+defineScene(
+  'premium',
+  async ({ server, openPhone, t, capture }) => {
+    const phone = await openPhone({ member: await server.signIn('Mio'), path: '/premium' });
+    const { page } = phone;
+    const subscribeButton = page.getByRole('button', { name: '¥300' });
+    await expect(subscribeButton).toBeVisible();
+    await capture(page);
+
+    await page.getByRole('button', { name: t('premium.ad.action') }).click();
+    await phone.pressSheetButton('Watch to the end');
+    await expect(page.getByText(t('premium.plans.pass.label'))).toBeVisible();
+    await server.advanceMinutes(378);
+    await page.goto('/unlock?from=calendar');
+    await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '74');
+    await capture(page, 'pass');
+
+    await page.goto('/premium');
+    await page.route('**/purchases', (route) => route.abort());
+    await subscribeButton.click();
+    await phone.pressSheetButton('Confirm the purchase');
+    await page.getByText(t('premium.outcomes.pending')).scrollIntoViewIfNeeded();
+    await capture(page, 'pending');
+
+    await page.unroute('**/purchases');
+    await page.reload();
+    await expect(page.getByText(t('premium.plans.subscription.label'))).toBeVisible();
+    await capture(page, 'subscribed');
+  },
+  { hasSampleData: false },
+);
+
+defineScene(
+  'premium-unavailable',
+  async ({ server, openPhone, t, capture }) => {
+    const member = await server.signIn('Mio');
+    const devSettings = { isStoreAvailable: false, hasAdVendor: false };
+    const withoutVendors = await openPhone({ member, path: '/premium', devSettings });
+    await expect(withoutVendors.page.getByText(t('premium.purchase.unavailable'))).toBeVisible();
+    await capture(withoutVendors.page, 'no-vendor');
+
+    const { page, goOffline } = await openPhone({ member, path: '/premium', devSettings: { hasRewardAd: false } });
+    await page.getByRole('button', { name: t('premium.ad.action') }).click();
+    await expect(page.getByText(t('premium.ad.noAd'))).toBeVisible();
+    await capture(page, 'no-ad');
+
+    await goOffline();
+    await expect(page.getByText(t('premium.ad.noAd'))).toBeHidden();
+    await capture(page, 'offline');
+  },
+  { hasSampleData: false },
+);
