@@ -1,0 +1,31 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { onTestFinished } from 'vitest';
+import { createClient } from './client.js';
+
+const PACKAGE_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Runs an entry point in a process of its own, with `env` as its only settings. */
+export function spawnEntry(entryPath: string, env: Record<string, string>, args: string[] = []) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...args], {
+    cwd: PACKAGE_DIRECTORY,
+    env: { PORT: '0', ...env },
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  const exit = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
+
+  const waitForListening = () =>
+    new Promise<{ baseUrl: string; guest: ReturnType<typeof createClient> }>((resolve, reject) => {
+      child.stdout.on('data', () => {
+        const port = /"port":(\d+)/.exec(output)?.[1];
+        const baseUrl = `http://127.0.0.1:${port}`;
+        if (port) resolve({ baseUrl, guest: createClient(baseUrl) });
+      });
+      void exit.then(() => reject(new Error(`${entryPath} exited before listening: ${output}`)));
+    });
+
+  return { child, exit, waitForListening };
+}
