@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/api/errors';
+import { useRuntime } from '@/context/RuntimeContext';
 import { REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
 import { getTextError, TEXT_LIMITS } from '@/lib/text';
 import type { Draft, DraftContent } from '@/stores/draftStore';
@@ -26,17 +27,21 @@ interface StatusReportForm {
 
 export function useStatusReportForm(userId: string, restAreaId: string): StatusReportForm {
   const { t } = useTranslation();
-  const { content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, `status:${restAreaId}`);
+  const { draftStore } = useRuntime();
+  const draftKey = `status:${restAreaId}` as const;
+  const { content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, draftKey);
   const { uploadProgress, sendWithPhoto } = usePhotoUpload();
   const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
   const [submitError, setSubmitError] = useState<string | null>(null);
 
   // The note and photo of an old draft are kept, but its status no longer describes the car park.
-  const clearOutdatedChoice = useEffectEvent(() => {
-    const draft = getDraft();
-    if (draft?.reportValue && Date.now() - draft.updatedAtMs > REPORT_INTERVAL_MS) updateDraft({ reportValue: null });
-  });
-  useEffect(() => clearOutdatedChoice(), []);
+  useEffect(() => {
+    const { draftsByUserId, updateDraft: updateStoredDraft } = draftStore.getState();
+    const draft = draftsByUserId[userId]?.[draftKey];
+    if (draft?.reportValue && Date.now() - draft.updatedAtMs > REPORT_INTERVAL_MS) {
+      updateStoredDraft(userId, draftKey, { reportValue: null });
+    }
+  }, [draftStore, userId, draftKey]);
 
   const { isPending, error, mutate } = useMutation({
     async mutationFn({ reportValue, text, photo, idempotencyKey }: Draft & { reportValue: ReportValue }) {
