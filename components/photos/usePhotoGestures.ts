@@ -54,7 +54,6 @@ export function usePhotoGestures({ onPrevious, onNext, onClose }: SwipeHandlers)
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId('pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
       const growth = nextScale / scale.get() - 1;
@@ -65,7 +64,6 @@ export function usePhotoGestures({ onPrevious, onNext, onClose }: SwipeHandlers)
     })
     .onEnd(() => settleAtScale(scale.get()));
   const pan = Gesture.Pan()
-    .withTestId('pan')
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
