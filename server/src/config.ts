@@ -25,6 +25,8 @@ export const databaseConfigSchema = z.object({
 /** The settings that the production and development entries share. */
 export const serverConfigSchema = databaseConfigSchema.extend({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  /** The address to listen on. The default is every interface. */
+  HOST: z.string().min(1).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   /** The reverse proxies whose X-Forwarded-For header is believed. */

@@ -43,8 +43,8 @@ export async function startServer(services: Services, app: App = createApp(servi
   });
   const realtime = await startRealtime(services, httpServer);
 
-  const { PORT } = services.config;
-  await once(httpServer.listen(PORT), 'listening').catch((error: Error) => {
+  const { HOST, PORT } = services.config;
+  await once(httpServer.listen(PORT, HOST), 'listening').catch((error: Error) => {
     throw new OperatorError(`Cannot listen on PORT ${PORT} (${error.message}).`);
   });
 
