@@ -33,25 +33,28 @@ export function usePremiumActions(): PremiumActions {
     state.pendingClaims.some((claim) => claim.userId === userId),
   );
 
-  async function confirm(): Promise<Toast> {
+  async function confirmClaims(): Promise<Toast> {
     await purchaseStore.getState().submitClaims();
-    return { type: 'success', message: t('premium.outcomes.activated') };
+    // The session can expire while the store or the ad is open. The claim then waits for the next sign-in.
+    return sessionStore.getState().user === null
+      ? { type: 'error', message: t('errors.UNAUTHENTICATED') }
+      : { type: 'success', message: t('premium.outcomes.activated') };
   }
 
   async function submitClaim(claim: PremiumClaim): Promise<Toast | null> {
     purchaseStore.getState().addClaim(claim);
     // A claim that was not refused stays pending, which the screen shows.
-    return confirm().catch((error) => (isClaimRefusal(error) ? Promise.reject(error) : null));
+    return confirmClaims().catch((error) => (isClaimRefusal(error) ? Promise.reject(error) : null));
   }
 
-  async function subscribe(user: User): Promise<Toast | null> {
+  async function buySubscription(user: User): Promise<Toast | null> {
     const result = await billing.purchase();
     if (result.type === 'purchased')
       return submitClaim({ userId: user.id, type: 'subscription', proof: result.receipt });
     return { type: result.type === 'cancelled' ? 'info' : 'error', message: t(`premium.purchase.${result.type}`) };
   }
 
-  async function restore(): Promise<Toast> {
+  async function restorePurchase(): Promise<Toast> {
     const result = await billing.restore();
     if (result.type !== 'restored') {
       return { type: result.type === 'notFound' ? 'info' : 'error', message: t(`premium.restore.${result.type}`) };
@@ -72,15 +75,15 @@ export function usePremiumActions(): PremiumActions {
   }
 
   async function performAction(action: PremiumAction): Promise<Toast | null> {
-    if (action === 'confirm') return confirm();
-    if (action === 'restore') return restore();
+    if (action === 'confirm') return confirmClaims();
+    if (action === 'restore') return restorePurchase();
 
     // Nobody should pay or watch an ad for nothing, and another phone may have changed the account.
     await sessionActions.refreshUser();
     const { user } = sessionStore.getState();
     if (user === null) return null;
     if (user.subscriptionActive) return { type: 'info', message: t('premium.outcomes.alreadySubscribed') };
-    return action === 'subscribe' ? subscribe(user) : watchAd(user);
+    return action === 'subscribe' ? buySubscription(user) : watchAd(user);
   }
 
   const { mutate, isPending, variables } = useMutation({

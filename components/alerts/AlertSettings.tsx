@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { useFollows } from '@/hooks/useFollows';
@@ -14,6 +13,7 @@ import { useNotificationPrefs } from '@/hooks/useNotificationPrefs';
 import { useRestAreas } from '@/hooks/useRestAreas';
 import { spacing } from '@/lib/theme';
 
+import { AlertSettingsSkeleton } from './AlertSettingsSkeleton';
 import { FollowCard } from './FollowCard';
 import { PushProblemNotice } from './PushProblemNotice';
 import { QuietHoursCard } from './QuietHoursCard';
@@ -32,7 +32,7 @@ export function AlertSettings(): ReactElement {
   if (list.status === 'error') return <ErrorState error={list.error} onRetryPress={list.retry} />;
   if (!follows.data || !prefs.data || list.status === 'loading') {
     const error = follows.error ?? prefs.error;
-    return error ? <ErrorState error={error} onRetryPress={handleRetry} /> : <SkeletonList rowCount={3} />;
+    return error ? <ErrorState error={error} onRetryPress={handleRetry} /> : <AlertSettingsSkeleton />;
   }
 
   const { enabled } = prefs.data;

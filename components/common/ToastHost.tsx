@@ -60,5 +60,12 @@ export function ToastHost(): ReactElement | null {
 const useStyles = createThemedStyles((colors) => ({
   position: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   passive: { pointerEvents: 'none' },
-  toast: { minHeight: 48, borderRadius: radii.card, boxShadow: `0 6px 20px ${colors.floatingShadow}` },
+  // The border separates a navy toast from a navy card beneath it.
+  toast: {
+    minHeight: 48,
+    borderWidth: 1.5,
+    borderColor: colors.background,
+    borderRadius: radii.card,
+    boxShadow: `0 6px 20px ${colors.floatingShadow}`,
+  },
 }));

@@ -30,7 +30,7 @@ export function LockedWeeks({ weeks, today, children }: LockedWeeksProps): React
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const blurTarget = useRef<View>(null);
-  const tone = { background: colors.border, label: colors.textSecondary };
+  const tone = { background: colors.inputBorder, label: colors.text };
 
   function renderPlaceholder(date: CalendarDate): ReactNode {
     return date > today && <DayTile date={date} level={null} tone={tone} />;
@@ -53,6 +53,7 @@ export function LockedWeeks({ weeks, today, children }: LockedWeeksProps): React
           tint={scheme}
           style={StyleSheet.absoluteFill}
         />
+        <View style={styles.tint} />
       </View>
       {children}
       <View style={styles.promptArea}>
@@ -77,6 +78,8 @@ export function LockedWeeks({ weeks, today, children }: LockedWeeksProps): React
 const useStyles = createThemedStyles((colors) => ({
   placeholders: { ...StyleSheet.absoluteFillObject, borderRadius: radii.button, overflow: 'hidden' },
   blurTarget: { flex: 1, backgroundColor: colors.surface },
+  // The blur's own tint would stand out from the card as a rectangle.
+  tint: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.surface, opacity: 0.6 },
   week: { height: WEEK_HEIGHT },
   promptArea: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   prompt: {

@@ -1,9 +1,14 @@
+import type { Locator } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scenes';
 
 const CALENDAR_PATH = '/rest-areas/daikoku/calendar';
+
+function scrollToTop(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
 
 defineScene('calendar-free', async ({ server, openPhone, t, capture }) => {
   await server.advanceToJapanTime('20:14');
@@ -18,16 +23,26 @@ defineScene('calendar-free', async ({ server, openPhone, t, capture }) => {
   await capture(page, 'month-end');
 });
 
+defineScene('today-card', async ({ openPhone, t, capture }) => {
+  const { page } = await openPhone({ path: '/rest-areas/daikoku' });
+  await scrollToTop(page.getByRole('button', { name: `${t('predictions.today')} ${t('predictions.estimate')}` }));
+  await capture(page);
+
+  await page.route('**/predictions', (route) => route.abort());
+  await page.reload();
+  await scrollToTop(page.getByText(t('predictions.loadFailed')));
+  await capture(page, 'error');
+});
+
 defineScene('calendar-premium', async ({ server, openPhone, t, capture }) => {
   const { page } = await openPhone({ member: await server.signIn('premium'), path: CALENDAR_PATH });
   await expect(page.getByRole('slider')).toBeVisible();
   await capture(page);
 
-  await page.getByRole('button', { name: t('predictions.nextMonth') }).dispatchEvent('click');
   await page
     .getByRole('button', { name: /Sat|（土）/ })
     .first()
-    .dispatchEvent('click');
+    .click();
   await page.getByText(t('predictions.method')).scrollIntoViewIfNeeded();
   await capture(page, 'day');
 });

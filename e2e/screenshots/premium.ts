@@ -10,6 +10,11 @@ defineScene(
     await expect(subscribeButton).toBeVisible();
     await capture(page);
 
+    await subscribeButton.click();
+    await phone.pressSheetButton('Cancel');
+    await expect(page.getByText(t('premium.purchase.cancelled'))).toBeVisible();
+    await capture(page, 'cancelled');
+
     await page.getByRole('button', { name: t('premium.ad.action') }).click();
     await phone.pressSheetButton('Watch to the end');
     await expect(page.getByText(t('premium.plans.pass.label'))).toBeVisible();

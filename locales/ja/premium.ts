@@ -4,8 +4,8 @@ export const premium = {
   plans: {
     free: {
       label: 'Aiteru プレミアム',
-      title: '空いている日を選んで走ろう',
-      description: '現在の状況・チャット・今日の予測は、ずっと無料です。',
+      title: '空いている日に走ろう',
+      description: '状況・チャット・今日の予測はずっと無料',
     },
     pass: { label: '24時間パス利用中', title: '残り{{duration}}', progress: 'パスの残り時間' },
     subscription: {

@@ -82,6 +82,19 @@ describe('subscribing', () => {
     expect(billing.purchase).not.toHaveBeenCalled();
   });
 
+  it('asks for a new sign-in when the session expires during the purchase', async () => {
+    const { runtime, billing } = await renderPremium();
+    billing.purchase.mockImplementation(async () => {
+      await runtime.sessionActions.expireSession();
+      return { type: 'purchased', receipt: 'receipt-1' };
+    });
+
+    pressButton(SUBSCRIBE);
+
+    await screen.findByText('You were signed out. Please sign in again.');
+    expect(runtime.purchaseStore.getState().pendingClaims).toHaveLength(1);
+  });
+
   it('shows the refusal of a receipt', async () => {
     const { runtime } = await renderPremium();
     stubApiError(runtime, 'createPurchase', new RequestError({ code: 'RECEIPT_IN_USE', message: '' }));

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Skeleton } from '@/components/common/Skeleton';
+import { radii, spacing } from '@/lib/theme';
+
+/** The master switch, then two followed rest areas. */
+const ROW_COUNTS = [1, 3, 3];
+
+export function AlertSettingsSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
+      {ROW_COUNTS.map((rowCount, cardIndex) => (
+        <Card key={cardIndex}>
+          {Array.from({ length: rowCount }, (_, rowIndex) => (
+            <View key={rowIndex} style={styles.row}>
+              <Skeleton width={rowIndex === 0 ? '35%' : '55%'} />
+              <Skeleton width={50} height={30} borderRadius={radii.pill} />
+            </View>
+          ))}
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
