@@ -34,6 +34,8 @@ export function startPostSync(runtime: Runtime): Unsubscribe {
         hasRemovedId(previous.hiddenPostIds, hiddenPostIds) ||
         hasRemovedId(previous.blockedUserIds, blockedUserIds)
       ) {
+        // The filters are stored at once, so after a restart nothing would show that the stored rooms lack these posts.
+        runInBackground(postCache.clearRooms());
         runInBackground(postSync.reloadAllRooms());
       }
     }),
