@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Author, ReportQueueItem } from '@/api/generated';
+import type { Author, ReportQueueItem, Restriction } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
@@ -17,15 +17,17 @@ import { RestrictSheet } from './RestrictSheet';
 
 interface QueueCardProps {
   item: ReportQueueItem;
-  restrictedUserIds: string[];
+  /** Every restriction in force. */
+  restrictions: Restriction[];
 }
 
 /** One reported post or comment, with its reports and the administrator's actions. */
-export function QueueCard({ item, restrictedUserIds }: QueueCardProps): ReactElement {
+export function QueueCard({ item, restrictions }: QueueCardProps): ReactElement {
   const { t } = useTranslation();
   const { openOverlay } = useOverlay();
   const { dismissReports, removeContent, restrictUser, isPending } = useModerationActions();
   const { author, targetType, state } = item;
+  const restrictedUserIds = restrictions.map(({ user }) => user.id);
   const buttonProps = { size: 'compact', disabled: isPending, style: styles.action } as const;
 
   function handleDismiss(): void {
@@ -33,7 +35,7 @@ export function QueueCard({ item, restrictedUserIds }: QueueCardProps): ReactEle
       <Dialog
         title={t('admin.dismiss.title')}
         message={t(`admin.dismiss.message.${state}`)}
-        confirmLabel={t('admin.dismiss.label')}
+        confirmLabel={t('admin.dismiss.confirm')}
         onConfirmPress={() => dismissReports(item)}
       />,
     );
@@ -52,7 +54,13 @@ export function QueueCard({ item, restrictedUserIds }: QueueCardProps): ReactEle
   }
 
   function handleRestrict(user: Author): void {
-    openOverlay(<RestrictSheet user={user} onConfirmPress={(restriction) => restrictUser(user, restriction)} />);
+    openOverlay(
+      <RestrictSheet
+        user={user}
+        currentRestriction={restrictions.find((restriction) => restriction.user.id === user.id)}
+        onConfirmPress={(restriction) => restrictUser(user, restriction)}
+      />,
+    );
   }
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
+import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
 import { useReportQueue, useRestrictions } from '@/hooks/useModeration';
 
@@ -11,15 +12,16 @@ import { QueueCard } from './QueueCard';
 export function ReportQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const queue = useReportQueue();
-  const restrictedUserIds = useRestrictions().items?.map(({ user }) => user.id) ?? [];
+  const restrictions = useRestrictions().items ?? [];
   const subtitle = queue.totalCount ? t('admin.queue.waiting', { count: queue.totalCount }) : undefined;
   return (
     <Screen header={<Header title={t('admin.queue.title')} subtitle={subtitle} hasBackButton />}>
       <QueryList
         query={queue}
+        skeleton={<ContentSkeletons />}
         getKey={({ targetId }) => targetId}
         // The key keeps a recycled cell from passing its expanded or pending state to another post.
-        renderItem={(item) => <QueueCard key={item.targetId} item={item} restrictedUserIds={restrictedUserIds} />}
+        renderItem={(item) => <QueueCard key={item.targetId} item={item} restrictions={restrictions} />}
         emptyState={{
           icon: 'checkmark-done',
           title: t('admin.queue.emptyTitle'),

@@ -10,6 +10,8 @@ import { Text } from '@/components/common/Text';
 import { useRelativeTime } from '@/hooks/useClock';
 import { spacing } from '@/lib/theme';
 
+const AVATAR_SIZE = 34;
+
 interface ReportRowProps {
   report: QueuedReport;
   /** True when the author edited the text between the first report and this one. */
@@ -30,7 +32,7 @@ export function ReportRow({
   return (
     <View style={styles.report}>
       <View style={styles.heading}>
-        <Avatar user={reporter} />
+        <Avatar user={reporter} size={AVATAR_SIZE} />
         <View style={styles.labels}>
           <Text size="small" weight="bold">
             {reporter?.nickname ?? t('common.deletedUser')}
@@ -50,9 +52,13 @@ export function ReportRow({
           />
         )}
       </View>
-      {note !== '' && <Text selectable>{note}</Text>}
+      {note !== '' && (
+        <Text selectable style={styles.detail}>
+          {note}
+        </Text>
+      )}
       {isTextChanged && (
-        <Text size="small" tone="textSecondary">
+        <Text size="small" tone="textSecondary" style={styles.detail}>
           {t('admin.queue.textAsReported', { text })}
         </Text>
       )}
@@ -64,4 +70,5 @@ const styles = StyleSheet.create({
   report: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labels: { flex: 1 },
+  detail: { marginLeft: AVATAR_SIZE + spacing.sm },
 });

@@ -71,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.button, backgroundColor: colors.surfaceTinted },
   thumbnailButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
   thumbnail: { width: 160, height: 110, borderRadius: radii.button, backgroundColor: colors.border },
-  photo: { width: '100%', aspectRatio: 1, borderRadius: radii.card, backgroundColor: colors.surfaceTinted },
+  photo: { width: '100%', aspectRatio: 1 },
 }));

@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Author, NewRestriction } from '@/api/generated';
+import type { Author, NewRestriction, Restriction } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
+import { useRestrictionEndFormatter } from '@/hooks/useModeration';
 import { useOverlay } from '@/hooks/useOverlay';
 
 /** Null is permanent. */
@@ -15,12 +17,14 @@ const DURATIONS_DAYS = [1, 7, 30, null] as const;
 
 interface RestrictSheetProps {
   user: Author;
+  currentRestriction: Restriction | undefined;
   onConfirmPress: (restriction: NewRestriction) => void;
 }
 
-export function RestrictSheet({ user, onConfirmPress }: RestrictSheetProps): ReactElement {
+export function RestrictSheet({ user, currentRestriction, onConfirmPress }: RestrictSheetProps): ReactElement {
   const { t } = useTranslation();
   const { closeOverlay } = useOverlay();
+  const formatRestrictionEnd = useRestrictionEndFormatter();
   const [durationDays, setDurationDays] = useState<NewRestriction['durationDays']>(1);
   const [removeRecentPosts, setRemoveRecentPosts] = useState(false);
 
@@ -34,6 +38,9 @@ export function RestrictSheet({ user, onConfirmPress }: RestrictSheetProps): Rea
       <Text size="small" tone="textSecondary">
         {t('admin.restrict.message')}
       </Text>
+      {currentRestriction && (
+        <Notice message={t('admin.restrict.replaces', { end: formatRestrictionEnd(currentRestriction) })} />
+      )}
       <RowGroup variant="plain">
         {DURATIONS_DAYS.map((days) => (
           <ListRow

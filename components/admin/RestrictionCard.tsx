@@ -4,25 +4,20 @@ import { useTranslation } from 'react-i18next';
 import type { Restriction } from '@/api/generated';
 import { Dialog } from '@/components/common/Dialog';
 import { UserCard } from '@/components/lists/UserCard';
-import { useNowSelector } from '@/hooks/useClock';
-import { useModerationActions } from '@/hooks/useModeration';
+import { useModerationActions, useRestrictionEndFormatter } from '@/hooks/useModeration';
 import { useOverlay } from '@/hooks/useOverlay';
-import { formatDateTime } from '@/lib/time';
 
 interface RestrictionCardProps {
   restriction: Restriction;
 }
 
-export function RestrictionCard({ restriction: { user, restrictedUntil } }: RestrictionCardProps): ReactElement {
+export function RestrictionCard({ restriction }: RestrictionCardProps): ReactElement {
   const { t } = useTranslation();
   const { openOverlay } = useOverlay();
   const { liftRestriction, isPending } = useModerationActions();
+  const formatRestrictionEnd = useRestrictionEndFormatter();
+  const { user } = restriction;
   const { nickname } = user;
-  const description = useNowSelector((nowMs) =>
-    restrictedUntil === null
-      ? t('admin.restrict.permanent')
-      : t('admin.restrictions.until', { date: formatDateTime(restrictedUntil, nowMs, t) }),
-  );
 
   function handleLift(): void {
     openOverlay(
@@ -38,7 +33,7 @@ export function RestrictionCard({ restriction: { user, restrictedUntil } }: Rest
   return (
     <UserCard
       user={user}
-      description={description}
+      description={formatRestrictionEnd(restriction)}
       action={{
         label: t('admin.lift.label'),
         accessibilityLabel: t('admin.lift.accessibilityLabel', { nickname }),

@@ -74,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.input,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     backgroundColor: colors.surfaceTinted,
     color: colors.text,

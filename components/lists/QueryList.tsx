@@ -21,10 +21,18 @@ interface QueryListProps<Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState: ComponentProps<typeof EmptyState>;
+  /** The loading state. The default suits one-line rows. */
+  skeleton?: ReactElement;
 }
 
 /** A screen's list of cards, with its loading, empty and error states, pull to refresh and paging. */
-export function QueryList<Item>({ query, getKey, renderItem, emptyState }: QueryListProps<Item>): ReactElement {
+export function QueryList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  skeleton = <SkeletonList />,
+}: QueryListProps<Item>): ReactElement {
   const { items, error, refetch, nextPage } = query;
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -43,7 +51,7 @@ export function QueryList<Item>({ query, getKey, renderItem, emptyState }: Query
   );
 
   if (items === undefined || items.length === 0) {
-    const stateWithoutError = items ? <EmptyState {...emptyState} /> : <SkeletonList />;
+    const stateWithoutError = items ? <EmptyState {...emptyState} /> : skeleton;
     return (
       <ScrollContent refreshControl={refreshControl}>
         {error ? <ErrorState error={error} onRetryPress={() => void refetch()} /> : stateWithoutError}

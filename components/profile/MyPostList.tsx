@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
 import { PostCard } from '@/components/posts/PostCard';
 import { usePostMenu } from '@/components/posts/usePostMenu';
@@ -14,6 +15,7 @@ export function MyPostList(): ReactElement {
   return (
     <QueryList
       query={usePostList('listMyPosts')}
+      skeleton={<ContentSkeletons />}
       getKey={({ id }) => id}
       renderItem={(post) => (
         <PostCard

@@ -7,7 +7,6 @@ import { object, string, type ObjectSchema } from 'yup';
 
 import type { User } from '@/api/generated';
 import { Card } from '@/components/common/Card';
-import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Text } from '@/components/common/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
@@ -52,7 +51,6 @@ export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): R
   return (
     <>
       <ScrollContent hasBottomBar>
-        <RestrictionNotice />
         <Card>
           <AvatarField
             user={{ id: user.id, nickname: nickname.trim(), avatarUrl }}

@@ -2,7 +2,7 @@ export const admin = {
   gate: {
     header: 'Administration',
     title: 'Administrators only',
-    message: 'This page is for the people who look after Aiteru.',
+    message: 'This page is for Aiteru’s administrators.',
   },
   queue: {
     title: 'Report queue',
@@ -26,6 +26,7 @@ export const admin = {
   dismiss: {
     label: 'Dismiss',
     title: 'Dismiss the reports?',
+    confirm: 'Dismiss reports',
     message: {
       visible: 'It stays up, and these members can’t report it again.',
       underReview: 'It becomes visible again, and these members can’t report it a second time.',
@@ -45,6 +46,7 @@ export const admin = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     permanent: 'Permanent',
+    replaces: 'This replaces their current restriction ({{end}}).',
     removeRecentPosts: 'Also delete their posts of the last 24 hours',
     confirm_one: 'Restrict for {{count}} day',
     confirm_other: 'Restrict for {{count}} days',

@@ -2,7 +2,7 @@ export const legal = {
   contact: {
     title: 'Contact',
     message: 'Questions, appeals and requests about your data',
-    memberId: 'Your member ID. Include it so we can find your account.',
+    memberId: 'Your member ID, to include when you write',
     write: 'Write an email',
     noMailApp: 'No mail app is set up. Press and hold the address to copy it.',
   },
@@ -105,7 +105,7 @@ export const legal = {
         title: 'On your phone',
         items: [
           'Your location is used only to sort by distance, and never leaves your phone.',
-          'The app keeps your sign-in, settings, drafts, hidden and blocked lists, the rest area list, the latest 50 messages of each chat and photos you viewed. Signing out removes your sign-in, drafts and lists.',
+          'The app keeps your sign-in, settings, drafts, hidden and blocked lists, the rest area list, the latest 50 messages of each chat and photos you viewed, and a purchase until it is confirmed. Signing out removes your sign-in, drafts and lists.',
         ],
       },
       deletion: {

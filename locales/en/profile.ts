@@ -51,7 +51,7 @@ export const profile = {
     message:
       'This can’t be undone. Your profile and photos are erased, and your messages stay under the name “Deleted user”.',
     deleteMessages: 'Also delete my messages',
-    subscription: 'A subscription isn’t cancelled by this. Cancel it in the App Store or Google Play.',
+    subscription: 'This doesn’t end a subscription. Cancel it in your app store.',
     inProgress: 'Deleting your account…',
     done: 'Your account was deleted',
   },

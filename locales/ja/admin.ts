@@ -22,7 +22,8 @@ export const admin = {
   },
   dismiss: {
     label: '問題なし',
-    title: '問題なしとして閉じますか？',
+    title: '通報を閉じますか？',
+    confirm: '問題なしとして閉じる',
     message: {
       visible: 'そのまま公開されます。同じユーザーは再び通報できません。',
       underReview: '再び公開されます。同じユーザーは再び通報できません。',
@@ -41,6 +42,7 @@ export const admin = {
     message: '閲覧はできますが、投稿・コメント・いいね・通報はできなくなります。',
     days_other: '{{count}}日間',
     permanent: '無期限',
+    replaces: '現在の制限（{{end}}）は上書きされます。',
     removeRecentPosts: '過去24時間の投稿も削除する',
     confirm_other: '{{count}}日間制限する',
     confirmPermanent: '無期限で制限する',
@@ -60,7 +62,7 @@ export const admin = {
     message: '{{nickname}}さんは、すぐに投稿・コメント・いいね・通報ができるようになります。',
     done: '{{nickname}}さんの制限を解除しました',
   },
-  restAreas: { title: 'PAの管理', add: '追加', inactive: '掲載停止中', emptyTitle: 'PAが登録されていません' },
+  restAreas: { title: 'PAの管理', add: '追加', inactive: '停止中', emptyTitle: 'PAが登録されていません' },
   editor: {
     title: 'PAを編集',
     newTitle: 'PAを追加',

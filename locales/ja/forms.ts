@@ -1,6 +1,6 @@
 export const forms = {
   discard: {
-    title: '入力内容を破棄しますか？',
+    title: '変更を破棄しますか？',
     message: '入力した内容はまだ保存されていません。',
     confirm: '破棄する',
   },

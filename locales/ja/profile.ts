@@ -32,7 +32,7 @@ export const profile = {
   blockedUsers: {
     title: 'ブロック中のユーザー',
     subtitle: '相手には通知されません',
-    emptyTitle: 'ブロック中のユーザーはいません',
+    emptyTitle: '誰もブロックしていません',
     emptyMessage: '見たくない相手の投稿を長押しすると、ブロックできます。',
     unblock: '解除',
     unblockUser: '{{nickname}}さんのブロックを解除',
@@ -47,10 +47,10 @@ export const profile = {
   },
   deleteAccount: {
     label: 'アカウントを削除',
-    title: 'アカウントを削除しますか？',
+    title: '本当に削除しますか？',
     message: '元には戻せません。プロフィールと写真は消去され、メッセージは「退会したユーザー」として残ります。',
     deleteMessages: 'メッセージも削除する',
-    subscription: '定期購入は自動では解約されません。App StoreまたはGoogle Playで解約してください。',
+    subscription: '定期購入は自動では解約されません。ご利用のストアで解約してください。',
     inProgress: 'アカウントを削除しています…',
     done: 'アカウントを削除しました',
   },

@@ -95,16 +95,16 @@ it('offers no Restrict for a deleted author', async () => {
 });
 
 it.each([
-  ['Dismiss', 'post', 'dismissReports'],
-  ['Delete post', 'post', 'removeReportedContent'],
-  ['Delete comment', 'comment', 'removeReportedContent'],
-] as const)('takes an item off the queue after %s is confirmed', async (label, targetType, operation) => {
+  ['Dismiss', 'Dismiss reports', 'post', 'dismissReports'],
+  ['Delete post', 'Delete post', 'post', 'removeReportedContent'],
+  ['Delete comment', 'Delete comment', 'comment', 'removeReportedContent'],
+] as const)('takes an item off the queue after %s is confirmed', async (label, confirmLabel, targetType, operation) => {
   const runtime = await renderAdminRoute('/reports', { targetType });
   const sendAction = stubApi(runtime, operation, undefined);
   stubApi(runtime, 'listReportQueue', { items: [], totalCount: 0 });
 
   await pressButton(label);
-  await pressButton(label);
+  await pressButton(confirmLabel);
 
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
   expect(sendAction).toHaveBeenCalledWith({ path: { targetType, targetId: 'target-1' } });
@@ -127,6 +127,15 @@ it.each([
     path: { id: AUTHOR.id },
     body: { durationDays, removeRecentPosts: false },
   });
+});
+
+it('says which restriction a new one would replace', async () => {
+  await renderAdminRoute('/reports', {}, [{ user: AUTHOR, restrictedUntil: null }]);
+  await screen.findByText('Author restricted');
+
+  await pressButton('Restrict tyre_deals');
+
+  expect(screen.getByText('This replaces their current restriction (Permanent).')).toBeOnTheScreen();
 });
 
 it('restricts a reporter and removes their recent posts', async () => {
