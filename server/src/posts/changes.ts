@@ -6,7 +6,7 @@ import type { Services } from '../services.js';
 import type { PostReference } from './post.js';
 import { markPostsDeleted, setUpdatedAt } from './write-queries.js';
 
-// Every write to a post ends in one of these functions, in a transaction that holds its rest area's lock.
+// Every write to a post calls one of these functions in its transaction, and holds the rest area's lock.
 
 function affectsRestArea({ kind, photoId }: PostReference): boolean {
   return kind === 'status' || photoId !== null;
@@ -37,7 +37,7 @@ export async function recordPostChanges(services: Services, tx: Transaction, all
   }
 }
 
-/** For a change of the like or comment count, whose broadcasts are coalesced. Returns the change timestamp. */
+/** For the like and comment counts, whose broadcasts are coalesced. Takes the lock, and returns the change timestamp. */
 export async function recordCountChange(
   { clock }: Services,
   tx: Transaction,

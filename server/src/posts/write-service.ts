@@ -104,19 +104,26 @@ export function deletePost(services: Services, member: Viewer, postId: string): 
   });
 }
 
-export function setPostLiked(services: Services, member: Viewer, postId: string, isLiked: boolean): Promise<Post> {
-  return services.db.runTransaction(async (tx) => {
+export async function setPostLiked(
+  services: Services,
+  member: Viewer,
+  postId: string,
+  isLiked: boolean,
+): Promise<Post> {
+  // Likes of a popular post queue for its rest area's lock, so the checks come before it and the result after it.
+  // The member's lock guards `post.isLiked`, and a like that races with a deletion is harmless.
+  await services.db.runTransaction(async (tx) => {
     const now = services.clock.now();
     await lockUnrestrictedMember(tx, member.userId, now);
-    const post = await lockPost(tx, member, postId);
+    const post = await getPostRecord(tx, member, postId);
     assertPostVisible(post);
-    if (post.isLiked === isLiked) return toPost(post, member);
+    if (post.isLiked === isLiked) return;
 
     await consumeQuota(tx, member.userId, LIKE_QUOTA, now);
-    await (isLiked ? insertLike(tx, member.userId, postId, now) : deleteLike(tx, member.userId, postId));
     await recordCountChange(services, tx, post);
-    return getPost(tx, member, postId);
+    await (isLiked ? insertLike(tx, member.userId, postId, now) : deleteLike(tx, member.userId, postId));
   });
+  return getPost(services.db, member, postId);
 }
 
 export function setPostHidden({ db }: Services, member: Viewer, postId: string, isHidden: boolean): Promise<void> {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
 import { describe, expect } from 'vitest';
 import { START_TIME } from '../support/clock.js';
 import { it, startTestServer, type TestServer } from '../support/server.js';
@@ -34,6 +36,16 @@ describe('a bad request', () => {
       expect(await server.guest.get(path)).toMatchObject({ status: 400, body: { code: 'VALIDATION_FAILED' } });
     },
   );
+
+  it('with an endless body gets 413, and its connection is closed', async ({ server }) => {
+    const request = httpRequest(`${server.baseUrl}/auth/google`, { method: 'POST' });
+    request.write(' '.repeat(33 * 1024));
+
+    const [response] = await once(request, 'response');
+    request.destroy();
+
+    expect(response).toMatchObject({ statusCode: 413, headers: { connection: 'close' } });
+  });
 
   it('to a dev route gets 404', async ({ server }) => {
     expect(await server.guest.post('/dev/clock', { advanceSeconds: 1 })).toMatchObject({

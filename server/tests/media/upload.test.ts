@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 import { MAX_PHOTO_BYTES } from '../../src/media/image.js';
 import { expectSuccess } from '../support/client.js';
 import { createImage } from '../support/images.js';
+import { countStatuses } from '../support/scenarios.js';
 import { it, type TestMember } from '../support/server.js';
 
 /** Uploads and attaches an image, and returns the bytes that the server serves for it. */
@@ -75,7 +76,7 @@ describe('an uploaded photo', () => {
 });
 
 describe('an upload is refused', () => {
-  it.for([1, 100_000])('with 413 at %i bytes over 2 MB', async (excessBytes, { member }) => {
+  it.for([1, 100_000, 10_000_000])('with 413 at %i bytes over 2 MB', async (excessBytes, { member }) => {
     const response = await member.uploadFile(new Uint8Array(MAX_PHOTO_BYTES + excessBytes));
 
     expect(response).toMatchObject({ status: 413, body: { code: 'PAYLOAD_TOO_LARGE' } });
@@ -106,6 +107,15 @@ describe('an upload is refused', () => {
       status: 400,
       body: { code: 'VALIDATION_FAILED' },
     });
+  });
+
+  it('with 401 for a guest, without breaking the connection', async ({ server }) => {
+    const responses = [];
+
+    for (let attempt = 0; attempt < 10; attempt++)
+      responses.push(await server.guest.uploadFile(new Uint8Array(MAX_PHOTO_BYTES)));
+
+    expect(countStatuses(responses)).toEqual({ 401: 10 });
   });
 
   it('with 503, and leaves no row, if the media directory is unwritable', async ({ server, member }) => {
