@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -29,7 +29,7 @@ interface HourlyChartProps {
 /** A bar is too narrow to be a touch target, so the whole chart takes taps and drags, and is one adjustable control. */
 export function HourlyChart({ prediction, currentHour }: HourlyChartProps): ReactElement {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(1);
+  const chartWidth = useRef(1);
   const [pickedHour, setPickedHour] = useState<number | null>(null);
   const { hourly, peakLevel } = prediction;
   const selectedHour = pickedHour ?? currentHour ?? hourly.indexOf(peakLevel);
@@ -41,7 +41,7 @@ export function HourlyChart({ prediction, currentHour }: HourlyChartProps): Reac
   }
 
   function handleTouch({ x }: { x: number }): void {
-    selectHour(Math.floor((x / width) * HOURS_PER_DAY));
+    selectHour(Math.floor((x / chartWidth.current) * HOURS_PER_DAY));
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -65,7 +65,7 @@ export function HourlyChart({ prediction, currentHour }: HourlyChartProps): Reac
           aria-valuetext={`${hourLabel}, ${formatLevel(level, t)}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onLayout={({ nativeEvent }) => (chartWidth.current = nativeEvent.layout.width)}
         >
           <HourlyBars hourly={hourly} height={CHART_HEIGHT} currentHour={currentHour} selectedHour={selectedHour} />
         </View>
