@@ -5,6 +5,7 @@ import { canReadPost } from '../posts/visibility.js';
 import { UPLOAD_QUOTA } from '../quotas/quotas.js';
 import { consumeQuota } from '../quotas/service.js';
 import type { Services } from '../services.js';
+import { findUser } from '../users/queries.js';
 import { lockMember, lockUnrestrictedMember } from '../users/service.js';
 import { encodePhoto, MAX_PHOTO_BYTES } from './image.js';
 import { deleteMedia, insertMedia, selectMediaUsage, type MediaUsage } from './queries.js';
@@ -29,12 +30,17 @@ export async function uploadPhoto(
   const photo = await encodePhoto(new Uint8Array(await file.arrayBuffer()));
 
   const mediaId = randomUUID();
-  // The lock keeps a concurrent account deletion from missing these files.
+  // The row comes first, so that the job for unused media finds the files of a write that fails midway.
   await db.runTransaction(async (tx) => {
     await lockMember(tx, userId);
     await insertMedia(tx, mediaId, userId, clock.now());
-    await mediaStore.save(mediaId, photo);
   });
+  await mediaStore.save(mediaId, photo);
+  if (!(await findUser(db, userId))) {
+    // The erasure of the account may have run before the files existed.
+    await mediaStore.remove(mediaId);
+    throw new ApiError('UNAUTHENTICATED', 'the account was deleted during the upload');
+  }
   return getMediaUrl(mediaId);
 }
 
