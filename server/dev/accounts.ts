@@ -2,11 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { saveRole } from '../src/moderation/user-queries.js';
 import { createPurchase } from '../src/premium/subscription-service.js';
 import type { Services } from '../src/services.js';
+import { restoreFromDeletedAccount } from '../src/users/deletion-queries.js';
 import { upsertUser } from '../src/users/queries.js';
 import { AUTO_RENEWING_RECEIPT } from './fake-purchase-verifiers.js';
 
-function ensureAccount({ db, clock }: Services, googleSubject: string, nickname: string): Promise<string> {
-  return upsertUser(db, { id: randomUUID(), googleSubject, nickname, language: 'en', createdAt: clock.now() });
+async function ensureAccount({ db, clock }: Services, googleSubject: string, nickname: string): Promise<string> {
+  const userId = await upsertUser(db, {
+    id: randomUUID(),
+    googleSubject,
+    nickname,
+    language: 'en',
+    createdAt: clock.now(),
+  });
+  await restoreFromDeletedAccount(db, userId, clock.now());
+  return userId;
 }
 
 /** Creates the test accounts that differ from a new member. Any other `dev:<name>` signs up at its first sign-in. */
