@@ -9,6 +9,8 @@ const listSchema = z.string().transform((value) =>
     .filter(Boolean),
 );
 
+const timeoutSchema = z.coerce.number().int().min(100).max(3_600_000);
+
 function isAddressList(addresses: string[]): boolean {
   try {
     proxyAddr.compile(addresses);
@@ -20,14 +22,17 @@ function isAddressList(addresses: string[]): boolean {
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  /** Shorter than the app's request timeout, so that the app gets a 503 and not a timeout of its own. */
+  DATABASE_TIMEOUT_MS: timeoutSchema.default(10_000),
 });
 
 /** The settings that the production and development entries share. */
 export const serverConfigSchema = databaseConfigSchema.extend({
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   /** The address to listen on. The default is every interface. */
   HOST: z.string().min(1).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  SHUTDOWN_TIMEOUT_MS: timeoutSchema.default(20_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   /** The reverse proxies whose X-Forwarded-For header is believed. */
   TRUSTED_PROXIES: listSchema.refine(isAddressList, 'must list IP addresses or CIDR ranges').default([]),
@@ -40,6 +45,7 @@ export const productionConfigSchema = serverConfigSchema.extend({
   MEDIA_DIRECTORY: z.string().min(1),
 });
 
+export type DatabaseConfig = z.infer<typeof databaseConfigSchema>;
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
 export function parseConfig<Schema extends z.ZodType>(schema: Schema, env: NodeJS.ProcessEnv): z.output<Schema> {

@@ -11,7 +11,6 @@ import type { Services } from './services.js';
 
 /** Longer than the idle timeout of common reverse proxies, so that the proxy is the side that closes. */
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
-const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 20;
 
 export interface RunningServer {
@@ -20,11 +19,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-async function closeHttpServer(httpServer: Server, connections: Set<Socket>): Promise<void> {
+async function closeHttpServer(httpServer: Server, connections: Set<Socket>, timeoutMs: number): Promise<void> {
   // close() alone leaves a keep-alive connection open if it becomes idle afterwards.
   const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   // closeAllConnections() would miss a websocket whose client no longer answers.
-  const timeoutTimer = setTimeout(() => connections.forEach((socket) => socket.destroy()), SHUTDOWN_TIMEOUT_MS);
+  const timeoutTimer = setTimeout(() => connections.forEach((socket) => socket.destroy()), timeoutMs);
   await once(httpServer.close(), 'close');
   clearInterval(idleTimer);
   clearTimeout(timeoutTimer);
@@ -51,7 +50,9 @@ export async function startServer(services: Services, app: App = createApp(servi
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([closeHttpServer(httpServer, connections), realtime.stop()]);
+      // The other half is left for the handlers of the connections that had to be closed.
+      const timeoutMs = services.config.SHUTDOWN_TIMEOUT_MS / 2;
+      await Promise.all([closeHttpServer(httpServer, connections, timeoutMs), realtime.stop()]);
     },
   };
 }
@@ -60,9 +61,10 @@ export async function startServer(services: Services, app: App = createApp(servi
 export async function runServer(services: Services, app?: App): Promise<void> {
   const server = await startServer(services, app);
   const worker = startWorker(services);
+  const shutdownSignal = waitForShutdownSignal(services.logger, services.config.SHUTDOWN_TIMEOUT_MS);
   services.logger.info({ port: server.port }, 'listening');
 
-  await waitForShutdownSignal(services.logger);
+  await shutdownSignal;
   await Promise.all([server.stop(), worker.stop()]);
   await services.db.close();
 }

@@ -29,7 +29,7 @@ export interface Services extends Adapters {
 }
 
 export function createServices(config: ServerConfig, adapters: Adapters): Services {
-  const db = createDatabase(config.DATABASE_URL, adapters.logger, config.DATABASE_POOL_SIZE);
+  const db = createDatabase(config, adapters.logger);
   return {
     ...adapters,
     config,

@@ -15,9 +15,9 @@ await runEntryPoint(async () => {
   const userId = uuidSchema.safeParse(idArgument).data;
   if (!userId || (flag !== undefined && flag !== '--revoke')) throw new OperatorError(USAGE);
 
-  const { DATABASE_URL } = parseConfig(databaseConfigSchema, process.env);
-  await assertDatabaseMigrated(DATABASE_URL);
-  const db = createDatabase(DATABASE_URL, createLogger('warn'));
+  const config = parseConfig(databaseConfigSchema, process.env);
+  await assertDatabaseMigrated(config.DATABASE_URL);
+  const db = createDatabase(config, createLogger('warn'));
   const role = flag ? 'member' : 'admin';
   const user = await changeRole({ db, clock: systemClock }, userId, role).finally(() => db.close());
   if (!user) throw new OperatorError(`No member has the id ${userId}.`);

@@ -13,10 +13,15 @@ export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   }
 }
 
-export async function waitForShutdownSignal(logger: Logger): Promise<void> {
+/** From the signal on, the process has `timeoutMs` to end by itself. A hung database would otherwise keep it alive. */
+export async function waitForShutdownSignal(logger: Logger, timeoutMs: number): Promise<void> {
   // The listeners stay registered, so that a repeated signal does not interrupt the shutdown.
   const signal = await new Promise<NodeJS.Signals>((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
   logger.info({ signal }, 'shutting down');
+  setTimeout(() => {
+    logger.error({ timeoutMs }, 'the shutdown exceeded SHUTDOWN_TIMEOUT_MS');
+    process.exit(1);
+  }, timeoutMs).unref();
 }

@@ -1,13 +1,13 @@
 import pg from 'pg';
 import { ApiError } from '../common/errors.js';
 import type { Logger } from '../common/logger.js';
-import { SECOND_MS } from '../common/time.js';
+import type { DatabaseConfig } from '../config.js';
+import { createPool } from './pool.js';
 
-/** Also bounds the wait for a free connection of the pool. */
-const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
-const QUERY_TIMEOUT_MS = 30 * SECOND_MS;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_CODE_PATTERN = /^(08|53|57)/;
+const DEADLOCK_CODE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export interface Queryable {
   query<Row extends pg.QueryResultRow>(sql: string, values?: unknown[]): Promise<pg.QueryResult<Row>>;
@@ -19,6 +19,7 @@ export interface Transaction extends Queryable {
 }
 
 export interface Database extends Queryable {
+  /** `work` runs again after a deadlock, so any effect outside the database belongs in `afterCommit`. */
   runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
@@ -34,21 +35,8 @@ function throwQueryError(error: unknown): never {
 }
 
 /** Every method rejects with SERVICE_UNAVAILABLE while PostgreSQL cannot be reached. */
-export function createDatabase(connectionString: string, logger: Logger, poolSize = 1): Database {
-  const pool = new pg.Pool({
-    connectionString,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
-    // Releases the locks of a process that stopped responding in the middle of a transaction.
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
-    keepAlive: true,
-  });
-  // An 'error' event without a listener ends the process. The pool emits it only for idle clients.
-  pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection lost'));
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logger.debug({ err: error }, 'database connection lost'));
-  });
+export function createDatabase(config: DatabaseConfig, logger: Logger): Database {
+  const pool = createPool(config, logger);
 
   async function withClient<Result>(work: (client: Queryable) => Promise<Result>): Promise<Result> {
     const client = await pool.connect().catch(throwUnavailable);
@@ -69,25 +57,39 @@ export function createDatabase(connectionString: string, logger: Logger, poolSiz
     }
   }
 
+  function attemptTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return withClient(async (client) => {
+      const commitCallbacks: (() => void)[] = [];
+      await client.query('BEGIN');
+      try {
+        const result = await work({ ...client, afterCommit: (callback) => commitCallbacks.push(callback) });
+        await client.query('COMMIT');
+        for (const callback of commitCallbacks) callback();
+        return result;
+      } catch (error) {
+        // A broken connection is closed instead, which also rolls back.
+        await client.query('ROLLBACK').catch(() => logger.debug('ROLLBACK skipped on a broken connection'));
+        throw error;
+      }
+    });
+  }
+
+  /** The lock order does not reach the rows that foreign keys lock, as when a session or an account is erased. */
+  async function runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await attemptTransaction(work);
+      } catch (error) {
+        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_CODE;
+        if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+        logger.warn({ err: error, attempt }, 'transaction retried');
+      }
+    }
+  }
+
   return {
     query: (sql, values) => withClient((client) => client.query(sql, values)),
-
-    runTransaction: (work) =>
-      withClient(async (client) => {
-        const commitCallbacks: (() => void)[] = [];
-        await client.query('BEGIN');
-        try {
-          const result = await work({ ...client, afterCommit: (callback) => commitCallbacks.push(callback) });
-          await client.query('COMMIT');
-          for (const callback of commitCallbacks) callback();
-          return result;
-        } catch (error) {
-          // A broken connection is closed instead, which also rolls back.
-          await client.query('ROLLBACK').catch(() => logger.debug('ROLLBACK skipped on a broken connection'));
-          throw error;
-        }
-      }),
-
+    runTransaction,
     close: () => pool.end(),
   };
 }

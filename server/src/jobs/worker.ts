@@ -1,6 +1,8 @@
 import { parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import type pg from 'pg';
 import { repeatUntilAborted } from '../common/repeat.js';
 import { DAY_MS, SECOND_MS } from '../common/time.js';
+import { createPool } from '../db/pool.js';
 import type { Services } from '../services.js';
 import { jobs } from './registry.js';
 import { createWorkerLogger } from './worker-logger.js';
@@ -15,8 +17,6 @@ export interface Worker {
 
 export function createRunnerOptions(services: Services): RunnerOptions {
   return {
-    connectionString: services.config.DATABASE_URL,
-    maxPoolSize: CONCURRENCY,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(services.logger),
@@ -24,12 +24,12 @@ export function createRunnerOptions(services: Services): RunnerOptions {
   };
 }
 
-async function runQueue(services: Services, signal: AbortSignal): Promise<void> {
+async function runQueue(services: Services, pgPool: pg.Pool, signal: AbortSignal): Promise<void> {
   // Occurrences missed during downtime collapse into one run, through the job key.
   const cronItems = jobs.flatMap(({ name, cron }) =>
     cron ? [{ task: name, match: cron, options: { backfillPeriod: DAY_MS, jobKey: `cron:${name}` } }] : [],
   );
-  const runner = await run({ ...createRunnerOptions(services), parsedCronItems: parseCronItems(cronItems) });
+  const runner = await run({ ...createRunnerOptions(services), pgPool, parsedCronItems: parseCronItems(cronItems) });
   let stopped: Promise<void> | undefined;
   const stopRunner = (): void => {
     stopped = runner.stop().catch((error: unknown) => services.logger.warn({ err: error }, 'job queue stop failed'));
@@ -46,17 +46,21 @@ async function runQueue(services: Services, signal: AbortSignal): Promise<void> 
 
 /** Runs queued, cron and interval jobs. The queue's runner exits on some database failures, and is then restarted. */
 export function startWorker(services: Services): Worker {
+  const { config, logger } = services;
+  // graphile-worker returns a connection to the pool even after a timeout, so only its age removes a dead one.
+  const maxLifetimeSeconds = (2 * config.DATABASE_TIMEOUT_MS) / SECOND_MS;
+  const pgPool = createPool(config, logger, { max: CONCURRENCY, maxLifetimeSeconds });
   const controller = new AbortController();
   const { signal } = controller;
   const repeat = (name: string, delayMs: number, work: () => Promise<void>): Promise<void> =>
     repeatUntilAborted(work, {
       delayMs,
       signal,
-      onError: (error) => services.logger.error({ err: error, name }, 'background work failed'),
+      onError: (error) => logger.error({ err: error, name }, 'background work failed'),
     });
 
   const loops = [
-    repeat('job-queue', RESTART_DELAY_MS, () => runQueue(services, signal)),
+    repeat('job-queue', RESTART_DELAY_MS, () => runQueue(services, pgPool, signal)),
     ...jobs.flatMap((job) => (job.intervalMs ? [repeat(job.name, job.intervalMs, () => job.run(services, {}))] : [])),
   ];
 
@@ -64,6 +68,7 @@ export function startWorker(services: Services): Worker {
     async stop() {
       controller.abort();
       await Promise.all(loops);
+      await pgPool.end();
     },
   };
 }

@@ -1,15 +1,12 @@
 import pg from 'pg';
 import type { Logger } from '../common/logger.js';
-import { SECOND_MS } from '../common/time.js';
 import { EVENT_CHANNEL, type ChangeEvent } from './events.js';
 
 const RECONNECT_DELAY_MS = 500;
-/** A connection that dies silently delivers no error, so the listener probes it. */
-const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
-const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface ListenerOptions {
   databaseUrl: string;
+  timeoutMs: number;
   logger: Logger;
   onEvent(event: ChangeEvent): void;
   onDisconnect(): void;
@@ -25,7 +22,7 @@ export interface Listener {
 
 /** Holds the LISTEN connection of this process. Rejects if the first attempt to connect fails. */
 export async function startListener(options: ListenerOptions): Promise<Listener> {
-  const { databaseUrl, logger } = options;
+  const { databaseUrl, timeoutMs, logger } = options;
   let currentClient: pg.Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
@@ -42,8 +39,8 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
     const client = new pg.Client({
       connectionString: databaseUrl,
       application_name: 'aiteru-listener',
-      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
-      query_timeout: RESPONSE_TIMEOUT_MS,
+      connectionTimeoutMillis: timeoutMs,
+      query_timeout: timeoutMs,
     });
     client.on('error', (error) => reset(client, error));
     client.on('notification', ({ payload = '' }) => options.onEvent(JSON.parse(payload) as ChangeEvent));
@@ -68,10 +65,11 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
   }
 
   await listen(createClient());
+  // A connection that dies silently delivers no error, so the listener probes it.
   const heartbeatTimer = setInterval(() => {
     const client = currentClient;
     client?.query('SELECT 1').catch((error: unknown) => reset(client, error));
-  }, HEARTBEAT_INTERVAL_MS);
+  }, timeoutMs / 2);
 
   return {
     reset: (cause) => reset(currentClient, cause),

@@ -6,6 +6,7 @@ import type { Services } from '../services.js';
 import { createBroadcaster } from './broadcaster.js';
 import { handleClientEvents } from './client-events.js';
 import type { ChangeEvent } from './events.js';
+import { closeOnFlood } from './flood-guard.js';
 import { startListener } from './listener.js';
 import { getUserRoom, type SocketServer } from './socket-server.js';
 
@@ -37,6 +38,7 @@ export async function startRealtime(services: Services, httpServer: HttpServer):
     serveClient: false,
     maxHttpBufferSize: MAX_PAYLOAD_BYTES,
   });
+  io.engine.on('connection', closeOnFlood);
   const waitForClientEvents = handleClientEvents(services, io);
   const broadcaster = createBroadcaster(services, io, (error) => listener.reset(error));
 
@@ -53,6 +55,7 @@ export async function startRealtime(services: Services, httpServer: HttpServer):
 
   const listener = await startListener({
     databaseUrl: config.DATABASE_URL,
+    timeoutMs: config.DATABASE_TIMEOUT_MS,
     logger,
     onEvent: handleEvent,
     onDisconnect: () => restAreaCache.setEnabled(false),

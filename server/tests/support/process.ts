@@ -6,13 +6,12 @@ import { createClient } from './client.js';
 
 const PACKAGE_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs an entry point in a process of its own, with `env` as its only settings. */
-export function spawnEntry(entryPath: string, env: Record<string, string>, args: string[] = []) {
+/** Runs an entry point in a process of its own, with `env` as its only settings. The caller must end it. */
+export function spawnProcess(entryPath: string, env: Record<string, string>, args: string[] = []) {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...args], {
     cwd: PACKAGE_DIRECTORY,
     env: { PORT: '0', ...env },
   });
-  onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const exit = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
@@ -27,5 +26,12 @@ export function spawnEntry(entryPath: string, env: Record<string, string>, args:
       void exit.then(() => reject(new Error(`${entryPath} exited before listening: ${output}`)));
     });
 
-  return { child, exit, waitForListening };
+  return { child, exit, waitForListening, getOutput: () => output };
+}
+
+/** Like `spawnProcess`, but kills the process when the test ends. */
+export function spawnEntry(...args: Parameters<typeof spawnProcess>) {
+  const entry = spawnProcess(...args);
+  onTestFinished(() => void entry.child.kill('SIGKILL'));
+  return entry;
 }

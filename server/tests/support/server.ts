@@ -87,7 +87,7 @@ export async function createTestServer({ env, adapters, hasDevRoutes }: TestServ
       await job.run(services, payload);
     },
     /** Runs the enqueued jobs that are due by the database's time. */
-    runQueuedJobs: () => runOnce({ ...createRunnerOptions(services), concurrency: 1 }),
+    runQueuedJobs: () => runOnce({ ...createRunnerOptions(services), connectionString: databaseUrl, concurrency: 1 }),
     async stop() {
       await runningServer.stop();
       await services.db.close();
