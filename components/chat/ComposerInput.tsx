@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
@@ -27,8 +27,11 @@ export function ComposerInput({
 }: ComposerInputProps): ReactElement {
   const composerStyles = useComposerStyles();
   const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[composerStyles.field, isInvalid && composerStyles.invalidField]}>
+    <View
+      style={[composerStyles.field, isFocused && composerStyles.focusedField, isInvalid && composerStyles.invalidField]}
+    >
       {/* An invisible copy sizes the field, so it also follows text that was restored or cleared instead of typed. */}
       <Text aria-hidden style={[composerStyles.fieldText, styles.sizer]}>
         {`${value}\u200B`}
@@ -38,6 +41,8 @@ export function ComposerInput({
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         multiline
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
@@ -50,5 +55,5 @@ export function ComposerInput({
 
 const styles = StyleSheet.create({
   sizer: { maxHeight: MAX_HEIGHT, overflow: 'hidden', opacity: 0 },
-  input: { ...StyleSheet.absoluteFillObject, outlineWidth: 0, textAlignVertical: 'top' },
+  input: { ...StyleSheet.absoluteFillObject, outlineStyle: 'solid', outlineWidth: 0, textAlignVertical: 'top' },
 });

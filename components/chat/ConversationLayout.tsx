@@ -15,13 +15,15 @@ export function ConversationLayout({ children, composer }: ConversationLayoutPro
   // The keyboard covers the bottom safe area, for which the panel has padding already.
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-      <View style={styles.fill}>{children}</View>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.layout}>
+      <View style={styles.list}>{children}</View>
       <FooterPanel>{composer}</FooterPanel>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // A composer that is taller than the space above the keyboard overflows at the top, so Send stays reachable.
+  layout: { flex: 1, justifyContent: 'flex-end' },
+  list: { flex: 1 },
 });

@@ -50,7 +50,7 @@ export function MessageList({ room, ref }: MessageListProps): ReactElement {
         onStartReachedThreshold={1}
         onScroll={handleScroll}
         onContentSizeChange={handleResize}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
       {newPostCount !== null && <ScrollToLatestButton newMessageCount={newPostCount} onPress={scrollToLatest} />}

@@ -13,6 +13,7 @@ export const useComposerStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surfaceTinted,
   },
+  focusedField: { borderColor: colors.accent },
   invalidField: { borderColor: colors.danger },
   fieldText: {
     ...fontSizes.body,

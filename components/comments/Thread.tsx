@@ -80,7 +80,7 @@ export function Thread({ post }: ThreadProps): ReactElement {
         }
         ListFooterComponent={renderPlaceholder()}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NetworkError } from '@/api/errors';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
@@ -23,25 +25,27 @@ export function PhotoViewer({ initialPostId, album }: PhotoViewerProps): ReactEl
   const { t } = useTranslation();
   // The photo is tracked by its post, because the album can change while it is open.
   const [postId, setPostId] = useState(initialPostId);
-  const { isPending } = usePostRequest(initialPostId);
+  const { isPending, error, refetch } = usePostRequest(initialPostId);
   const photos = useAlbumPhotos(postId, album);
   const index = photos.findIndex((candidate) => candidate.postId === postId);
   const [previousPhoto, photo, nextPhoto] = [photos[index - 1], photos[index], photos[index + 1]];
 
+  function renderPlaceholder(): ReactElement {
+    if (isPending) return <Skeleton height={240} borderRadius={radii.card} />;
+    if (error instanceof NetworkError) return <ErrorState error={error} onRetryPress={() => void refetch()} />;
+    return (
+      <EmptyState
+        icon="image"
+        title={t('photos.unavailable')}
+        action={{ label: t('common.close'), onPress: navigateBack }}
+      />
+    );
+  }
+
   if (!photo) {
     return (
       <Screen header={<Header title={t('photos.photo')} hasBackButton />}>
-        <ScrollContent>
-          {isPending ? (
-            <Skeleton height={240} borderRadius={radii.card} />
-          ) : (
-            <EmptyState
-              icon="image"
-              title={t('photos.unavailable')}
-              action={{ label: t('common.close'), onPress: navigateBack }}
-            />
-          )}
-        </ScrollContent>
+        <ScrollContent>{renderPlaceholder()}</ScrollContent>
       </Screen>
     );
   }

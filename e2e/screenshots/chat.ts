@@ -1,4 +1,4 @@
-import { CHAT_PATH, createNumberedPosts, interceptSocket } from '../support/chat';
+import { CHAT_PATH, createNumberedPosts, interceptSocket, reportUntilUnderReview } from '../support/chat';
 import { createConversation } from '../support/conversation';
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scenes';
@@ -34,7 +34,7 @@ defineScene(
 
     await expect(page.getByText(t('posts.hidden'))).toBeHidden();
     await goOffline();
-    await expect(page.getByText(t('common.offline'))).toBeVisible();
+    await expect(page.getByRole('alert').getByText(t('common.offline'))).toBeVisible();
     await capture(page, 'offline');
   },
   WITHOUT_SAMPLE_DATA,
@@ -61,9 +61,7 @@ defineScene(
     await capture(page, 'failed');
 
     await page.getByRole('button', { name: t('photos.remove') }).click();
-    for (const name of ['Aoi', 'Haru', 'Sara']) {
-      await (await server.signIn(name)).api.reportPost({ path: { id: ownPost.id }, body: { reason: 'spam' } });
-    }
+    await reportUntilUnderReview(server, ownPost.id);
     await (await server.signIn('Kenta')).api.deletePost({ path: { id: question.id } });
     await (await server.signIn('admin')).api.restrictUser({ path: { id: member.user.id }, body: { durationDays: 7 } });
     await expect(page.getByRole('button', { name: t('photos.add') })).toBeDisabled();

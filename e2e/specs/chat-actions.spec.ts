@@ -1,6 +1,13 @@
 import type { Route } from '@playwright/test';
 
-import { CHAT_PATH, chooseMenuItem, createNumberedPosts, getMessage, sendText } from '../support/chat';
+import {
+  CHAT_PATH,
+  chooseMenuItem,
+  createNumberedPosts,
+  getMessage,
+  reportUntilUnderReview,
+  sendText,
+} from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 test('a message and its like reach another phone live', async ({ server, openPhone }) => {
@@ -56,9 +63,7 @@ test('the author of a post under review still reads it', async ({ server, openPh
   const { page } = await openPhone({ member, path: CHAT_PATH });
   await expect(getMessage(page, 'Closed, honest')).toBeVisible();
 
-  for (const name of ['Kenta', 'Ryo', 'Sara']) {
-    await (await server.signIn(name)).api.reportPost({ path: { id: post.id }, body: { reason: 'spam' } });
-  }
+  await reportUntilUnderReview(server, post.id);
 
   await expect(getMessage(page, 'Closed, honest')).toContainText('Under review');
 });
@@ -99,4 +104,17 @@ test('the chat follows a burst of messages while the reader is at the bottom', a
   await createNumberedPosts(server, 40);
 
   await expect(page.getByText('Message 40')).toBeInViewport();
+});
+
+test('the chat keeps its position while a thread covers it', async ({ server, openPhone }) => {
+  await createNumberedPosts(server, 30);
+  const { page } = await openPhone({ path: CHAT_PATH });
+  await expect(page.getByText('Message 30')).toBeInViewport();
+  await page.getByTestId('message-list').evaluate((list) => list.scrollTo({ top: 1000 }));
+  await getMessage(page, 'Message 13').getByRole('button', { name: '0 comments' }).click();
+  await expect(page.getByText('No comments yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getMessage(page, 'Message 13')).toBeInViewport();
 });

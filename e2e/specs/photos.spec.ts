@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { CHAT_PATH, getSendButton, listServerPosts } from '../support/chat';
+import { CHAT_PATH, getSendButton, listServerPosts, reportUntilUnderReview } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { createJpeg } from '../support/photos';
@@ -109,4 +109,15 @@ test('a pinch in the viewer zooms the photo', async ({ server, openPhone }) => {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
   await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
+});
+
+test('the author of a post under review still sees its photo', async ({ server, openPhone }) => {
+  const member = await server.signIn('Mio');
+  const post = await member.createChatPost('daikoku', { photoUrl: await member.uploadPhoto() });
+  await reportUntilUnderReview(server, post.id);
+
+  const { page } = await openPhone({ member, path: CHAT_PATH });
+
+  const image = page.getByTestId('message').locator('img').last();
+  await expect.poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth)).toBeGreaterThan(0);
 });

@@ -48,6 +48,12 @@ export async function createNumberedPosts(server: ServerClient, count: number) {
   return posts;
 }
 
+export async function reportUntilUnderReview(server: ServerClient, postId: string) {
+  for (const name of ['Aoi', 'Haru', 'Sara']) {
+    await (await server.signIn(name)).api.reportPost({ path: { id: postId }, body: { reason: 'spam' } });
+  }
+}
+
 export async function waitUntilCached(page: Page, text: string) {
   await expect.poll(() => page.evaluate(() => localStorage.getItem('aiteru.posts.daikoku'))).toContain(text);
 }

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createNumberedPost, createPage } from '@/testing/chatFixtures';
 import { getMinutesAgo } from '@/testing/fixtures';
 import { pressButton } from '@/testing/queries';
-import { createTestRuntime, renderWithRuntime } from '@/testing/runtime';
+import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
 
 import { PhotoViewer } from '../PhotoViewer';
 
@@ -17,6 +17,7 @@ const secondPost = createPhotoPost(2, getMinutesAgo(9));
 
 async function renderViewer() {
   const runtime = createTestRuntime();
+  stubApi(runtime, 'getPost', firstPost);
   runtime.postStore.getState().replaceRoom('daikoku', createPage([firstPost, secondPost]));
   renderWithRuntime(
     <PhotoViewer initialPostId={firstPost.id} album={{ source: 'chat', restAreaId: 'daikoku' }} />,
@@ -43,4 +44,10 @@ it('stops showing a photo whose post is deleted', async () => {
   );
 
   expect(await screen.findByText('This photo is no longer available')).toBeOnTheScreen();
+});
+
+it('offers Retry when a link opens it without a connection', async () => {
+  renderWithRuntime(<PhotoViewer initialPostId={firstPost.id} album={{}} />, createTestRuntime());
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
