@@ -17,8 +17,7 @@ defineScene('alerts', async ({ server, openPhone, t, capture }) => {
 
   await member.api.followRestArea({ path: { restAreaId: 'heiwajima-outbound' }, body: {} });
   await page.reload();
-  await page.getByText(t('alerts.limit')).scrollIntoViewIfNeeded();
-  await capture(page, 'paused');
+  await capture(page, 'paused', page.getByText(t('alerts.paused')));
 
   await member.api.updateNotificationPrefs({ body: { enabled: false, quietStart: null, quietEnd: null } });
   const deniedPhone = await openPhone({ member, path: '/alerts', devSettings: { pushPermission: 'denied' } });

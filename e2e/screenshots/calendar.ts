@@ -1,14 +1,9 @@
-import type { Locator } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import { expect } from '../support/fixtures';
 import { defineScene } from '../support/scenes';
 
 const CALENDAR_PATH = '/rest-areas/daikoku/calendar';
-
-function scrollToTop(locator: Locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
 
 defineScene('calendar-free', async ({ server, openPhone, t, capture }) => {
   await server.advanceToJapanTime('20:14');
@@ -25,13 +20,15 @@ defineScene('calendar-free', async ({ server, openPhone, t, capture }) => {
 
 defineScene('today-card', async ({ openPhone, t, capture }) => {
   const { page } = await openPhone({ path: '/rest-areas/daikoku' });
-  await scrollToTop(page.getByRole('button', { name: `${t('predictions.today')} ${t('predictions.estimate')}` }));
-  await capture(page);
+  await capture(
+    page,
+    'estimate',
+    page.getByRole('button', { name: `${t('predictions.today')} ${t('predictions.estimate')}` }),
+  );
 
   await page.route('**/predictions', (route) => route.abort());
   await page.reload();
-  await scrollToTop(page.getByText(t('predictions.loadFailed')));
-  await capture(page, 'error');
+  await capture(page, 'error', page.getByText(t('predictions.loadFailed')));
 });
 
 defineScene('calendar-premium', async ({ server, openPhone, t, capture }) => {
@@ -39,12 +36,10 @@ defineScene('calendar-premium', async ({ server, openPhone, t, capture }) => {
   await expect(page.getByRole('slider')).toBeVisible();
   await capture(page);
 
-  await page
-    .getByRole('button', { name: /Sat|（土）/ })
-    .first()
-    .click();
-  await page.getByText(t('predictions.method')).scrollIntoViewIfNeeded();
-  await capture(page, 'day');
+  const saturdays = page.getByRole('button', { name: /Sat|（土）/ });
+  if ((await saturdays.count()) === 0) await page.getByRole('button', { name: t('predictions.nextMonth') }).click();
+  await saturdays.first().click();
+  await capture(page, 'day', page.getByRole('slider'));
 });
 
 defineScene(

@@ -27,8 +27,7 @@ defineScene(
     await page.route('**/purchases', (route) => route.abort());
     await subscribeButton.click();
     await phone.pressSheetButton('Confirm the purchase');
-    await page.getByText(t('premium.outcomes.pending')).scrollIntoViewIfNeeded();
-    await capture(page, 'pending');
+    await capture(page, 'pending', page.getByText(t('premium.outcomes.pending')));
 
     await page.unroute('**/purchases');
     await page.reload();

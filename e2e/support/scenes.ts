@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { REPOSITORY_DIRECTORY } from '@/dev/scripts/checkPrerequisites';
@@ -33,8 +33,11 @@ interface SceneContext {
   openPhone: OpenPhone;
   t: TFunction;
   language: Language;
-  /** Saves the page in each colour scheme and width as screenshots/<scene>[-<state>].<variant>.png. */
-  capture: (page: Page, state?: string) => Promise<void>;
+  /**
+   * Saves the page in each colour scheme and width as screenshots/<scene>[-<state>].<variant>.png. `subject` is
+   * scrolled into view at each width.
+   */
+  capture: (page: Page, state?: string, subject?: Locator) => Promise<void>;
 }
 
 /** Repeats the screenshot until two in a row are equal, or up to a limit while something keeps animating. */
@@ -52,7 +55,7 @@ async function saveStableScreenshot(page: Page, filePath: string) {
   }
 }
 
-async function captureVariants(page: Page, name: string, language: Language) {
+async function captureVariants(page: Page, name: string, language: Language, subject?: Locator) {
   const session = await page.context().newCDPSession(page);
   async function emulateScreen(width: keyof typeof SCREEN_SIZES) {
     await page.setViewportSize(SCREEN_SIZES[width]);
@@ -61,6 +64,7 @@ async function captureVariants(page: Page, name: string, language: Language) {
 
   for (const width of widths) {
     await emulateScreen(width);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
       await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}-${colorScheme}-${width}.png`));
@@ -83,7 +87,7 @@ export function defineScene(
         openPhone: (options) => openPhone({ language, ...options }),
         t: createI18n(language).t,
         language,
-        capture: (page, state) => captureVariants(page, state ? `${name}-${state}` : name, language),
+        capture: (page, state, subject) => captureVariants(page, state ? `${name}-${state}` : name, language, subject),
       }),
     );
   }
