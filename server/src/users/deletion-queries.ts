@@ -1,10 +1,16 @@
 import type { Queryable } from '../db/database.js';
 
+/** An SQL expression for the hash of the Google subject of the user $1. */
+const SUBJECT_HASH = `(SELECT sha256(convert_to(google_subject, 'UTF8')) FROM users WHERE id = $1)`;
+
 /** Keeps what a new account must inherit, until `minimumExpiresAt` or the end of a restriction, whichever is later. */
 export async function insertDeletedAccount(db: Queryable, userId: string, minimumExpiresAt: Date): Promise<void> {
   await db.query(
-    `INSERT INTO deleted_accounts (subject_hash, restricted_until, is_permanently_restricted, next_reward_at, expires_at)
-     SELECT sha256(convert_to(google_subject, 'UTF8')), restricted_until, is_permanently_restricted, next_reward_at,
+    `WITH detached_uses AS (
+       UPDATE quota_uses SET user_id = NULL, subject_hash = ${SUBJECT_HASH} WHERE user_id = $1
+     )
+     INSERT INTO deleted_accounts (subject_hash, restricted_until, is_permanently_restricted, next_reward_at, expires_at)
+     SELECT ${SUBJECT_HASH}, restricted_until, is_permanently_restricted, next_reward_at,
        CASE WHEN NOT is_permanently_restricted THEN greatest($2, restricted_until) END
      FROM users WHERE id = $1`,
     [userId, minimumExpiresAt],
@@ -15,9 +21,9 @@ export async function insertDeletedAccount(db: Queryable, userId: string, minimu
 export async function restoreFromDeletedAccount(db: Queryable, userId: string, now: Date): Promise<void> {
   await db.query(
     `WITH previous AS (
-       DELETE FROM deleted_accounts
-       WHERE subject_hash = (SELECT sha256(convert_to(google_subject, 'UTF8')) FROM users WHERE id = $1)
-       RETURNING *
+       DELETE FROM deleted_accounts WHERE subject_hash = ${SUBJECT_HASH} RETURNING *
+     ), inherited_uses AS (
+       UPDATE quota_uses SET user_id = $1, subject_hash = NULL WHERE subject_hash = ${SUBJECT_HASH}
      )
      UPDATE users
      SET restricted_until = previous.restricted_until, is_permanently_restricted = previous.is_permanently_restricted,
