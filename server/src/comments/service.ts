@@ -8,7 +8,7 @@ import { canReadThread } from '../posts/visibility.js';
 import { lockPost } from '../posts/write-service.js';
 import { COMMENT_QUOTA } from '../quotas/quotas.js';
 import { consumeQuota } from '../quotas/service.js';
-import { publishEvents } from '../realtime/events.js';
+import { publishEvents, publishUpdates } from '../realtime/events.js';
 import type { Services } from '../services.js';
 import { lockMember } from '../users/service.js';
 import { assertNotRestricted } from '../users/user.js';
@@ -36,7 +36,7 @@ export async function lockComment(tx: Transaction, commentId: string): Promise<C
 }
 
 export function publishCommentUpdates(tx: Transaction, comments: CommentReference[]): Promise<void> {
-  return publishEvents(
+  return publishUpdates(
     tx,
     comments.map(({ id, restAreaId }) => ({ type: 'commentUpdated', restAreaId, commentId: id })),
   );

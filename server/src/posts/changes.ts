@@ -1,5 +1,5 @@
 import type { Transaction } from '../db/database.js';
-import { publishEvents } from '../realtime/events.js';
+import { publishEvents, publishUpdates } from '../realtime/events.js';
 import { reserveChangeTimestamps } from '../rest-areas/change-queries.js';
 import { recordRestAreaChange } from '../rest-areas/changes.js';
 import type { Services } from '../services.js';
@@ -29,7 +29,7 @@ export async function recordPostChanges(services: Services, tx: Transaction, all
     const postIds = posts.map(({ id }) => id);
     const changedAt = await reserveChangeTimestamps(tx, restAreaId, services.clock.now(), posts.length);
     await setUpdatedAt(tx, postIds, changedAt);
-    await publishEvents(
+    await publishUpdates(
       tx,
       postIds.map((postId) => ({ type: 'postUpdated', restAreaId, postId })),
     );

@@ -8,7 +8,7 @@ import { handleClientEvents } from './client-events.js';
 import type { ChangeEvent } from './events.js';
 import { closeOnFlood } from './flood-guard.js';
 import { startListener } from './listener.js';
-import { getUserRoom, type SocketServer } from './socket-server.js';
+import { getRestAreaRoom, getUserRoom, type SocketServer } from './socket-server.js';
 
 export interface Realtime {
   stop(): Promise<void>;
@@ -47,6 +47,8 @@ export async function startRealtime(services: Services, httpServer: HttpServer):
       disconnectSession(io, event.userId, event.sessionId);
     } else if (event.type === 'accountChanged') {
       io.to(getUserRoom(event.userId)).emit('account:update');
+    } else if (event.type === 'roomSyncRequired') {
+      io.to(getRestAreaRoom(event.restAreaId)).emit('sync:required');
     } else {
       if (event.type === 'restAreaChanged') restAreaCache.invalidate();
       broadcaster.enqueue(event);
