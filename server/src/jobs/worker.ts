@@ -29,7 +29,13 @@ async function runQueue(services: Services, pgPool: pg.Pool, signal: AbortSignal
   const cronItems = jobs.flatMap(({ name, cron }) =>
     cron ? [{ task: name, match: cron, options: { backfillPeriod: DAY_MS, jobKey: `cron:${name}` } }] : [],
   );
-  const runner = await run({ ...createRunnerOptions(services), pgPool, parsedCronItems: parseCronItems(cronItems) });
+  const runner = await run({
+    ...createRunnerOptions(services),
+    pgPool,
+    parsedCronItems: parseCronItems(cronItems),
+    // If a job's result cannot be written, a batch stops the runner. Unbatched, it is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
   let stopped: Promise<void> | undefined;
   const stopRunner = (): void => {
     stopped = runner.stop().catch((error: unknown) => services.logger.warn({ err: error }, 'job queue stop failed'));

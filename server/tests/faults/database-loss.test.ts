@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { expectSuccess } from '../support/client.js';
 import { createHang, createOutage, type DatabaseFault } from './support/database-faults.js';
 import { it, type ServerProcess } from './support/deployment.js';
+import { holdLock } from './support/locks.js';
 
 const UNAVAILABLE = { code: 'SERVICE_UNAVAILABLE' };
 
@@ -48,18 +49,21 @@ describe.for([
     await socket.waitForEvent('status:update', { id: 'daikoku', status: 'full' });
   });
 
-  it('queued jobs run again afterwards', async ({ deployment }) => {
+  it('in the middle of a job, the queue works again afterwards', async ({ deployment }) => {
     const fault = await createFault(deployment.databaseUrl);
     const server = await deployment.startProcess(fault.env);
-    const waitForErasure = (userId: string) =>
-      expect.poll(() => deployment.queryRows('SELECT FROM users WHERE id = $1', [userId])).toEqual([]);
     const [firstMember, secondMember] = await Promise.all([server.createMember(), server.createMember()]);
+    const lock = await holdLock(deployment.databaseUrl, 'LOCK TABLE reports IN SHARE MODE');
     await expectSuccess(firstMember.delete('/me'));
-    await waitForErasure(firstMember.id);
+    await lock.waitForWaiter();
 
-    await interruptDatabase(server, fault);
+    await fault.begin();
+    await lock.release();
+    await expect.poll(server.getOutput).toContain('Failed task');
+    expect(await server.guest.get('/health')).toMatchObject({ status: 503 });
+    await fault.end();
 
     await expect.poll(() => secondMember.delete('/me')).toMatchObject({ status: 204 });
-    await waitForErasure(secondMember.id);
+    await expect.poll(() => deployment.queryRows('SELECT FROM users WHERE deleted_at IS NOT NULL')).toEqual([]);
   });
 });
