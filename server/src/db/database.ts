@@ -24,6 +24,15 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
+const statementNamesBySql = new Map<string, string>();
+
+/** A connection parses and plans a named statement once. Values are never part of `sql`, so the map stays small. */
+function getStatementName(sql: string): string {
+  const name = statementNamesBySql.get(sql) ?? `statement_${statementNamesBySql.size}`;
+  statementNamesBySql.set(sql, name);
+  return name;
+}
+
 function throwUnavailable(cause: unknown): never {
   throw new ApiError('SERVICE_UNAVAILABLE', 'the database is unavailable', {}, { cause });
 }
@@ -44,7 +53,7 @@ export function createDatabase(config: DatabaseConfig, logger: Logger): Database
     const query: Queryable['query'] = async (sql, values) => {
       if (isBroken) throwUnavailable(new Error('the connection failed earlier in this transaction'));
       try {
-        return await client.query(sql, values).catch(throwQueryError);
+        return await client.query({ name: getStatementName(sql), text: sql, values }).catch(throwQueryError);
       } catch (error) {
         isBroken = error instanceof ApiError;
         throw error;
