@@ -1,21 +1,27 @@
 import { toComment } from '../comments/comment.js';
 import { selectCommentsByIds } from '../comments/queries.js';
 import type { Comment } from '../comments/schemas.js';
+import { SECOND_MS } from '../common/time.js';
 import type { Queryable } from '../db/database.js';
 import { toPost } from '../posts/post.js';
 import { selectPostsByIds } from '../posts/read-queries.js';
 import type { Post } from '../posts/schemas.js';
 import { canReadThread } from '../posts/visibility.js';
 import type { Services } from '../services.js';
-import type { ContentEvent, PostEvent } from './events.js';
+import type { ContentEvent } from './events.js';
 import { getRestAreaRoom, type SocketServer } from './socket-server.js';
 
-/** All changes of a post's like and comment counts within this period make one broadcast. */
-const COUNT_COALESCING_MS = 500;
+/** Within this period, the minor changes of one post or rest area make one broadcast. */
+const COALESCING_MS = SECOND_MS;
 
 export interface Broadcaster {
   enqueue(event: ContentEvent): void;
   stop(): Promise<void>;
+}
+
+/** Likes and confirming reports arrive in bursts, and each would otherwise be sent to thousands of sockets. */
+function isMinorChange(event: ContentEvent): boolean {
+  return event.type === 'postCountsChanged' || (event.type === 'restAreaChanged' && !event.hasNewStatus);
 }
 
 async function loadPosts(db: Queryable, events: ContentEvent[]): Promise<Map<string, Post>> {
@@ -65,8 +71,8 @@ export function createBroadcaster(
   onError: (error: unknown) => void,
 ): Broadcaster {
   const pendingEvents: ContentEvent[] = [];
-  const countEventsByPostId = new Map<string, PostEvent>();
-  let countTimer: NodeJS.Timeout | undefined;
+  const minorEventsById = new Map<string, ContentEvent>();
+  let coalescingTimer: NodeJS.Timeout | undefined;
   let lastBatch = Promise.resolve();
 
   async function emitBatch(): Promise<void> {
@@ -80,23 +86,23 @@ export function createBroadcaster(
     pendingEvents.push(event);
   }
 
-  function flushCountEvents(): void {
-    countTimer = undefined;
-    for (const event of countEventsByPostId.values()) addToBatch(event);
-    countEventsByPostId.clear();
+  function flushMinorEvents(): void {
+    coalescingTimer = undefined;
+    for (const event of minorEventsById.values()) addToBatch(event);
+    minorEventsById.clear();
   }
 
   return {
     enqueue(event) {
-      if (event.type === 'postCountsChanged') {
-        countEventsByPostId.set(event.postId, event);
-        countTimer ??= setTimeout(flushCountEvents, COUNT_COALESCING_MS);
+      if (isMinorChange(event)) {
+        minorEventsById.set('postId' in event ? event.postId : event.restAreaId, event);
+        coalescingTimer ??= setTimeout(flushMinorEvents, COALESCING_MS);
       } else {
         addToBatch(event);
       }
     },
     async stop() {
-      clearTimeout(countTimer);
+      clearTimeout(coalescingTimer);
       await lastBatch;
     },
   };

@@ -18,6 +18,7 @@ export interface CommentEvent {
 export interface RestAreaEvent {
   type: 'restAreaChanged';
   restAreaId: string;
+  hasNewStatus: boolean;
 }
 
 export type ContentEvent = PostEvent | CommentEvent | RestAreaEvent;

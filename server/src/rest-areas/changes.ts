@@ -8,7 +8,7 @@ import {
   reserveChangeTimestamps,
   swapAnnouncedStatus,
 } from './change-queries.js';
-import { selectStatusReports } from './queries.js';
+import { selectReportGroups } from './queries.js';
 import { deriveStatus, type StatusTransition } from './status.js';
 
 /**
@@ -30,12 +30,13 @@ export async function recordRestAreaChange(
   restAreaId: string,
   changedAt: Date,
 ): Promise<void> {
-  const derived = deriveStatus(await selectStatusReports(tx, [restAreaId], changedAt), changedAt);
+  const derived = deriveStatus(await selectReportGroups(tx, [restAreaId], changedAt), changedAt);
   const previousStatus = await swapAnnouncedStatus(tx, restAreaId, derived);
-  if (derived.status !== previousStatus) {
+  const hasNewStatus = derived.status !== previousStatus;
+  if (hasNewStatus) {
     await handleStatusTransition(services, tx, { restAreaId, previousStatus, status: derived.status, changedAt });
   }
-  await publishEvents(tx, [{ type: 'restAreaChanged', restAreaId }]);
+  await publishEvents(tx, [{ type: 'restAreaChanged', restAreaId, hasNewStatus }]);
   // The notification can arrive after the response, and the writer's next read must already see the change.
   tx.afterCommit(() => services.restAreaCache.invalidate());
 }

@@ -1,7 +1,7 @@
 import { addMilliseconds } from '../common/time.js';
 import type { Queryable } from '../db/database.js';
 import type { RestAreaRecord } from './schemas.js';
-import { STATUS_WINDOW_MS, type StatusReportRecord } from './status.js';
+import { FULL_WEIGHT_MS, STATUS_WINDOW_MS, type ReportGroup } from './status.js';
 
 const PHOTOS_PER_REST_AREA = 8;
 
@@ -22,24 +22,29 @@ export async function selectRestAreaRecords(db: Queryable): Promise<RestAreaReco
   return rows;
 }
 
-/** Returns the visible reports inside the status window and the newest one of any age, newest first. */
-export async function selectStatusReports(
+/**
+ * Returns the visible reports inside the status window and the newest one before it, newest first. They are grouped
+ * here because a closure draws thousands of reports, and each new one derives the status under the rest area's lock.
+ */
+export async function selectReportGroups(
   db: Queryable,
   restAreaIds: string[],
   now: Date,
-): Promise<(StatusReportRecord & { restAreaId: string })[]> {
-  const { rows } = await db.query<StatusReportRecord & { restAreaId: string }>(
-    `SELECT area.id AS "restAreaId", p.congestion, p.open_state AS "openState", p.created_at AS "createdAt"
+): Promise<(ReportGroup & { restAreaId: string })[]> {
+  const { rows } = await db.query<ReportGroup & { restAreaId: string }>(
+    `SELECT area.id AS "restAreaId", g.congestion, g.open_state AS "openState", g.report_count AS "reportCount",
+       g.newest AS "createdAt", g.oldest AS "oldestCreatedAt"
      FROM unnest($1::text[]) AS area (id), LATERAL (
-       (SELECT congestion, open_state, created_at FROM posts
-        WHERE rest_area_id = area.id AND kind = 'status' AND state = 'visible' AND created_at >= $2)
+       (SELECT congestion, open_state, count(*)::int AS report_count, max(created_at) AS newest, min(created_at) AS oldest
+        FROM posts WHERE rest_area_id = area.id AND kind = 'status' AND state = 'visible' AND created_at >= $2
+        GROUP BY congestion, open_state, created_at > $3)
        UNION ALL
-       (SELECT congestion, open_state, created_at FROM posts
-        WHERE rest_area_id = area.id AND kind = 'status' AND state = 'visible' AND created_at < $2
+       (SELECT congestion, open_state, 1, created_at, created_at
+        FROM posts WHERE rest_area_id = area.id AND kind = 'status' AND state = 'visible' AND created_at < $2
         ORDER BY created_at DESC LIMIT 1)
-     ) p
-     ORDER BY p.created_at DESC`,
-    [restAreaIds, addMilliseconds(now, -STATUS_WINDOW_MS)],
+     ) g
+     ORDER BY g.newest DESC`,
+    [restAreaIds, addMilliseconds(now, -STATUS_WINDOW_MS), addMilliseconds(now, -FULL_WEIGHT_MS)],
   );
   return rows;
 }

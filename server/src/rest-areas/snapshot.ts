@@ -1,9 +1,9 @@
 import { findEarliest } from '../common/time.js';
 import type { Queryable } from '../db/database.js';
 import { getMediaUrl, getThumbnailUrl } from '../media/urls.js';
-import { selectLatestPhotos, selectRestAreaRecords, selectStatusReports, type PhotoRecord } from './queries.js';
+import { selectLatestPhotos, selectRestAreaRecords, selectReportGroups, type PhotoRecord } from './queries.js';
 import type { RestArea, RestAreaPhoto, StatusReport } from './schemas.js';
-import { deriveStatus, type StatusReportRecord } from './status.js';
+import { deriveStatus, type ReportGroup } from './status.js';
 
 export interface RestAreaSnapshot {
   /** Includes the inactive rest areas. */
@@ -13,7 +13,7 @@ export interface RestAreaSnapshot {
   expiresAt: Date | null;
 }
 
-function toStatusReport(report: StatusReportRecord | undefined): StatusReport | null {
+function toStatusReport(report: ReportGroup | undefined): StatusReport | null {
   if (!report) return null;
   return { congestion: report.congestion, openState: report.openState, createdAt: report.createdAt.toISOString() };
 }
@@ -31,20 +31,17 @@ function toPhoto({ postId, userId, photoId, createdAt }: PhotoRecord): RestAreaP
 export async function loadSnapshot(db: Queryable, now: Date): Promise<RestAreaSnapshot> {
   const records = await selectRestAreaRecords(db);
   const restAreaIds = records.map(({ id }) => id);
-  const [allReports, allPhotos] = await Promise.all([
-    selectStatusReports(db, restAreaIds, now),
-    selectLatestPhotos(db),
-  ]);
+  const [allGroups, allPhotos] = await Promise.all([selectReportGroups(db, restAreaIds, now), selectLatestPhotos(db)]);
 
   const items = records.map((record) => {
-    const reports = allReports.filter(({ restAreaId }) => restAreaId === record.id);
-    const { status, countedReports, supportingReport, nextWeightChangeAt } = deriveStatus(reports, now);
-    const lastReport = toStatusReport(reports[0]);
+    const groups = allGroups.filter(({ restAreaId }) => restAreaId === record.id);
+    const { status, reportCount, oldestReportAt, supportingReport, nextWeightChangeAt } = deriveStatus(groups, now);
+    const lastReport = toStatusReport(groups[0]);
     const restArea: RestArea = {
       ...record,
       status,
-      reportCount: countedReports.length,
-      oldestReportAt: countedReports.at(-1)?.createdAt.toISOString() ?? null,
+      reportCount,
+      oldestReportAt: oldestReportAt?.toISOString() ?? null,
       lastReportAt: lastReport?.createdAt ?? null,
       lastReport,
       supportingReport: toStatusReport(supportingReport),

@@ -27,6 +27,16 @@ describe('status:update', () => {
     await socket.waitForEvent('status:update', { photos: [expect.objectContaining({ postId: post.id })] });
   });
 
+  it('coalesces reports that confirm the status, and ends with the exact count', async ({ server }) => {
+    const members = await server.createMembers(20);
+    const socket = await server.guest.connectSocket();
+
+    for (const member of members) await member.addStatus('daikoku', { congestion: 'full' });
+
+    await socket.waitForEvent('status:update', { status: 'full', reportCount: members.length });
+    expect(socket.getPayloads('status:update').length).toBeLessThan(members.length);
+  });
+
   it('announces a change by time alone while the worker runs', async ({ server, member }) => {
     await member.addStatus('daikoku', { congestion: 'full' });
     const socket = await server.guest.connectSocket();

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { MINUTE_MS } from '../../src/common/time.js';
 import type { RestArea } from '../../src/rest-areas/schemas.js';
 import { START_TIME } from '../support/clock.js';
 import { it } from '../support/server.js';
@@ -71,6 +72,26 @@ describe('the rest area list', () => {
     const afterBoundary = await server.guest.getRestArea();
 
     expect([atBoundary.status, afterBoundary.status]).toEqual(['full', 'unknown']);
+  });
+
+  it('weighs each of several equal reports', async ({ server }) => {
+    for (const member of await server.createMembers(2)) await member.addStatus('daikoku', { congestion: 'normal' });
+    await (await server.createMember()).addStatus('daikoku', { congestion: 'full' });
+
+    expect(await server.guest.getRestArea()).toMatchObject({ status: 'open', reportCount: 3 });
+  });
+
+  it('halves only the older of two equal reports, at exactly 15 minutes', async ({ server, member }) => {
+    await member.addStatus('daikoku', { congestion: 'full' });
+    server.clock.advanceMinutes(10);
+    await member.addStatus('daikoku', { congestion: 'full' });
+    for (const other of await server.createMembers(2)) await other.addStatus('daikoku', { congestion: 'normal' });
+    server.clock.advance(5 * MINUTE_MS - 1);
+    const beforeBoundary = await server.guest.getRestArea();
+    server.clock.advance(1);
+    const atBoundary = await server.guest.getRestArea();
+
+    expect([beforeBoundary.status, atBoundary.status]).toEqual(['full', 'open']);
   });
 
   it('keeps the last report while the status is Unknown', async ({ server, member }) => {

@@ -8,9 +8,10 @@ const VALUES = ['empty', 'normal', 'crowded', 'full', 'open', 'closed'] as const
 
 function createReport(value: (typeof VALUES)[number], ageMinutes = 0, extraAgeMs = 0) {
   const createdAt = addMilliseconds(NOW, -ageMinutes * MINUTE_MS - extraAgeMs);
+  const group = { reportCount: 1, createdAt, oldestCreatedAt: createdAt };
   return value === 'open' || value === 'closed'
-    ? { congestion: null, openState: value, createdAt }
-    : { congestion: value, openState: null, createdAt };
+    ? { ...group, congestion: null, openState: value }
+    : { ...group, congestion: value, openState: null };
 }
 
 describe('deriveStatus', () => {
