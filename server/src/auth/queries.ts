@@ -7,26 +7,28 @@ export interface SessionReference {
   userId: string;
 }
 
+export interface Session extends Viewer {
+  expiresAt: Date;
+}
+
 export async function insertSession(db: Queryable, token: string, userId: string, expiresAt: Date): Promise<void> {
-  await db.query('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [
+  await db.query(`INSERT INTO sessions (token_hash, user_id, expires_at) VALUES (decode($1, 'hex'), $2, $3)`, [
     hashToken(token),
     userId,
     expiresAt,
   ]);
 }
 
-export async function findSession(
-  db: Queryable,
-  token: string,
-  now: Date,
-): Promise<(Viewer & { expiresAt: Date }) | undefined> {
-  const { rows } = await db.query<Viewer & { expiresAt: Date }>(
-    `SELECT s.id AS "sessionId", s.user_id AS "userId", u.role, s.expires_at AS "expiresAt"
+/** Returns the unexpired sessions by the result of `hashToken`. */
+export async function selectSessions(db: Queryable, tokenHashes: string[], now: Date): Promise<Map<string, Session>> {
+  const { rows } = await db.query<Session & { tokenHash: string }>(
+    `SELECT encode(s.token_hash, 'hex') AS "tokenHash", s.id AS "sessionId", s.user_id AS "userId", u.role,
+       s.expires_at AS "expiresAt"
      FROM sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.token_hash = $1 AND s.expires_at > $2`,
-    [hashToken(token), now],
+     WHERE s.token_hash = ANY($1) AND s.expires_at > $2`,
+    [tokenHashes.map((tokenHash) => Buffer.from(tokenHash, 'hex')), now],
   );
-  return rows[0];
+  return new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
 }
 
 export async function listExistingSessionIds(db: Queryable, sessionIds: string[]): Promise<string[]> {
@@ -58,6 +60,6 @@ export async function deleteExpiredSessions(db: Queryable, now: Date): Promise<S
   return rows;
 }
 
-function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
 }

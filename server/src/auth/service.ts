@@ -8,7 +8,7 @@ import { restoreFromDeletedAccount } from '../users/deletion-queries.js';
 import { upsertUser } from '../users/queries.js';
 import { lockMember } from '../users/service.js';
 import { generateNickname, toUser } from '../users/user.js';
-import { deleteSession, findSession, insertSession, updateSessionExpiry, type SessionReference } from './queries.js';
+import { deleteSession, hashToken, insertSession, updateSessionExpiry, type SessionReference } from './queries.js';
 import type { SignInRequest, SignInResult } from './schemas.js';
 import type { Viewer } from './viewer.js';
 
@@ -31,9 +31,9 @@ export async function signIn(services: Services, { idToken, language = 'en' }: S
   });
 }
 
-export async function authenticateToken({ db, clock }: Services, token: unknown): Promise<Viewer> {
+export async function authenticateToken({ db, clock, loadSession }: Services, token: unknown): Promise<Viewer> {
   const now = clock.now();
-  const session = typeof token === 'string' ? await findSession(db, token, now) : undefined;
+  const session = typeof token === 'string' ? await loadSession(hashToken(token)) : undefined;
   if (!session) throw new ApiError('UNAUTHENTICATED', 'the session token is missing, revoked or expired');
 
   const { expiresAt, ...viewer } = session;

@@ -2,7 +2,6 @@ import type { Viewer } from '../auth/viewer.js';
 import { createNotFoundError } from '../common/errors.js';
 import type { Page } from '../common/pagination.js';
 import type { Queryable } from '../db/database.js';
-import { findLastChangedAt } from '../rest-areas/change-queries.js';
 import type { Services } from '../services.js';
 import { toPost, type PostRecord } from './post.js';
 import {
@@ -29,13 +28,13 @@ export async function getPost(db: Queryable, viewer: Viewer | null, postId: stri
 }
 
 export async function listPosts(
-  { db }: Services,
+  { db, loadLastChangedAt }: Services,
   viewer: Viewer | null,
   restAreaId: string,
   { since, before }: PostPageQuery,
 ): Promise<PostPage> {
   // Read first: every change up to this timestamp is committed, so the next query cannot miss one of them.
-  const lastChangedAt = await findLastChangedAt(db, restAreaId);
+  const lastChangedAt = await loadLastChangedAt(restAreaId);
   if (!lastChangedAt) throw createNotFoundError('rest area', restAreaId);
 
   if (!since) {
@@ -43,6 +42,9 @@ export async function listPosts(
     page.rows.reverse();
     return { ...toPostList(page, viewer), nextSince: lastChangedAt.toISOString() };
   }
+
+  // The usual case when a phone connects, since it syncs every room.
+  if (since >= lastChangedAt) return { posts: [], hasMore: false, nextSince: lastChangedAt.toISOString() };
 
   // Includes redacted posts under review, so that clients correct their cached copies.
   const page = await selectChangesSince(db, viewer?.userId, restAreaId, since);

@@ -38,12 +38,13 @@ export async function reserveChangeTimestamps(
   return getOnlyRow(result).firstTimestamp;
 }
 
-export async function findLastChangedAt(db: Queryable, restAreaId: string): Promise<Date | undefined> {
-  const { rows } = await db.query<{ lastChangedAt: Date }>(
-    'SELECT last_changed_at AS "lastChangedAt" FROM rest_areas WHERE id = $1',
-    [restAreaId],
+/** Returns the latest change timestamps by rest area id. */
+export async function selectLastChangeTimes(db: Queryable, restAreaIds: string[]): Promise<Map<string, Date>> {
+  const { rows } = await db.query<{ id: string; lastChangedAt: Date }>(
+    'SELECT id, last_changed_at AS "lastChangedAt" FROM rest_areas WHERE id = ANY($1)',
+    [restAreaIds],
   );
-  return rows[0]?.lastChangedAt;
+  return new Map(rows.map(({ id, lastChangedAt }) => [id, lastChangedAt]));
 }
 
 /** Requires the rest area's lock. Returns the status that was announced before. */
