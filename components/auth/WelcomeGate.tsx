@@ -14,7 +14,7 @@ export function WelcomeGate({ children }: WelcomeGateProps): ReactElement {
   const [hasSeenWelcome, setHasSeenWelcome] = useSetting('hasSeenWelcome');
   return (
     <>
-      <View aria-hidden={!hasSeenWelcome} style={styles.app}>
+      <View aria-hidden={!hasSeenWelcome} collapsable={false} style={styles.app}>
         {children}
       </View>
       {!hasSeenWelcome && (

@@ -40,7 +40,8 @@ export function OverlayHost({ children }: OverlayHostProps): ReactElement {
 
   return (
     <>
-      <View aria-hidden={isOpen} style={styles.fill}>
+      {/* A collapsible view is native only while it is hidden, so each overlay would re-parent the navigator. */}
+      <View aria-hidden={isOpen} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {overlay && (
