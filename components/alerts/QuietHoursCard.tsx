@@ -6,6 +6,7 @@ import type { NotificationPrefs } from '@/api/generated';
 import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/lib/theme';
 
 import { TimeField } from './TimeField';
@@ -25,6 +26,7 @@ export function QuietHoursCard({ prefs, onChange }: QuietHoursCardProps): ReactE
   const [isPickRefused, setIsPickRefused] = useState(false);
   const { enabled, quietStart, quietEnd } = prefs;
   const hasQuietHours = quietStart !== null && quietEnd !== null;
+  useAnnouncement(isPickRefused ? t('alerts.quietHours.sameTime') : undefined);
 
   function handleChange(quietHours: QuietHours): void {
     const isEmptyPeriod = quietHours.quietStart !== null && quietHours.quietStart === quietHours.quietEnd;

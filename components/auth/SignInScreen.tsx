@@ -22,7 +22,7 @@ export function SignInScreen(): ReactElement {
   const { isSigningIn, failureMessage, signIn } = useSignIn();
   return (
     <BrandScreen tagline={t('auth.tagline')} onClosePress={navigateBack}>
-      {failureMessage !== null && <Notice message={failureMessage} />}
+      {failureMessage !== null && <Notice message={failureMessage} isAnnounced />}
       <Touchable aria-busy={isSigningIn} disabled={isSigningIn} onPress={signIn} style={styles.googleButton}>
         {isSigningIn ? <ActivityIndicator color={brandColors.navy} /> : <GoogleMark size={20} />}
         <Text size="large" weight="bold" color={brandColors.navy} style={styles.googleLabel}>

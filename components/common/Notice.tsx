@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import type { ToneName } from '@/lib/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
@@ -14,14 +15,24 @@ interface NoticeProps {
   tone?: ToneName;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Whether a screen reader speaks the message at once. By default it does for the tone `danger`. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An inline banner for a condition that lasts: offline, restricted, a denied permission or a failed save. */
-export function Notice({ message, tone = 'warning', icon = 'alert-circle', action, style }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'warning',
+  icon = 'alert-circle',
+  action,
+  isAnnounced = tone === 'danger',
+  style,
+}: NoticeProps): ReactElement {
   const { background, label } = useTheme().colors.tones[tone];
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
-    <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: background }, style]}>
+    <View role="alert" style={[styles.notice, { backgroundColor: background }, style]}>
       <Icon name={icon} size={18} color={label} />
       <Text size="small" weight="bold" color={label} style={styles.message}>
         {message}

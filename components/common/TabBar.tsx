@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/lib/theme';
@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 /** Four labels share the width of the narrowest phone. */
 const MAX_LABEL_SCALE = 1.15;
+/** iOS has no trait for a tab, and would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -24,7 +26,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={options?.title}
               aria-selected={focused}
               onPress={() => navigation.navigate(route.name)}

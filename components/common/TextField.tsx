@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { countCharacters } from '@/lib/text';
 import { FONT_FAMILY, fontSizes, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
@@ -23,6 +24,7 @@ export function TextField({ label, value, error, maxCharacters, onBlur, ...props
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCharacters(value);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>

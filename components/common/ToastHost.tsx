@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,7 +30,6 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
@@ -50,6 +49,7 @@ export function ToastHost(): ReactElement | null {
           {...TOAST_STYLES[toast.type]}
           message={toast.message}
           action={action && { label: action.label, onPress: handleAction }}
+          isAnnounced
           style={styles.toast}
         />
       </Animated.View>

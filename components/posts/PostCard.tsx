@@ -41,10 +41,10 @@ export function PostCard({ post, footer }: PostCardProps): ReactElement {
           {post.text !== '' && <Text numberOfLines={4}>{post.text}</Text>}
           <View style={styles.meta}>
             <PostTime createdAt={post.createdAt} isEdited={post.isEdited} />
-            <View aria-label={t('posts.likeCount', { count: post.likeCount })}>
+            <View collapsable={false} aria-label={t('posts.likeCount', { count: post.likeCount })}>
               <PostCount icon={post.isLiked ? 'heart' : 'heart-outline'} count={post.likeCount} />
             </View>
-            <View aria-label={t('posts.commentCount', { count: post.commentCount })}>
+            <View collapsable={false} aria-label={t('posts.commentCount', { count: post.commentCount })}>
               <PostCount icon="chatbubble-outline" count={post.commentCount} />
             </View>
           </View>

@@ -31,7 +31,7 @@ export function StatusCard({ restArea, onReportPress }: StatusCardProps): ReactE
   const lastReportTime = useNowSelector((nowMs) => lastReportAt && formatRelativeTime(lastReportAt, nowMs, t));
   return (
     <Card testID="status-card">
-      <View aria-live="polite" style={isNarrow ? styles.narrowSummary : styles.summary}>
+      <View accessible style={isNarrow ? styles.narrowSummary : styles.summary}>
         <StatusChip restArea={restArea} size="large" />
         <View style={!isNarrow && styles.source}>
           <Text weight="bold" align={align}>
