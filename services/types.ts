@@ -116,6 +116,8 @@ export type PickPhotoResult = { type: 'picked'; photo: LocalPhoto } | { type: 'c
 export interface PhotoPicker {
   /** Rejects when the picked file cannot be decoded. */
   pickPhoto(source: PhotoSource): Promise<PickPhotoResult>;
+  /** Where the photo is now, which can differ from the `uri` that a draft stored. */
+  getPreviewUri(photo: LocalPhoto): string;
   /** Builds the multipart body of `POST /media`, with the photo in the field `file`. */
   createUploadBody(photo: LocalPhoto): Promise<FormData>;
   deletePhoto(photo: LocalPhoto): Promise<void>;

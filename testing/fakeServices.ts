@@ -30,6 +30,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
     location: { getLocation: async () => ({ type: 'denied' }) },
     photos: {
       pickPhoto: async () => ({ type: 'cancelled' }),
+      getPreviewUri: (photo) => photo.uri,
       createUploadBody: async () => new FormData(),
       deletePhoto: jest.fn(async () => {}),
     },

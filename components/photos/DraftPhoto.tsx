@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Touchable } from '@/components/common/Touchable';
+import { useRuntime } from '@/context/RuntimeContext';
 import { brandColors } from '@/lib/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 import type { LocalPhoto } from '@/services/types';
@@ -19,9 +20,15 @@ interface DraftPhotoProps {
 /** The photo attached to a draft, with its Remove button or its upload progress. */
 export function DraftPhoto({ photo, uploadProgress, onRemovePress }: DraftPhotoProps): ReactElement {
   const { t } = useTranslation();
+  const uri = useRuntime().services.photos.getPreviewUri(photo);
   return (
     <View style={styles.frame}>
-      <Image source={photo} accessibilityLabel={t('photos.attached')} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        cachePolicy="none"
+        accessibilityLabel={t('photos.attached')}
+        style={StyleSheet.absoluteFill}
+      />
       {uploadProgress === null ? (
         <Touchable aria-label={t('photos.remove')} onPress={onRemovePress} style={styles.removeTarget}>
           <View style={styles.removeBadge}>

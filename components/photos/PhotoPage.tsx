@@ -30,7 +30,7 @@ export function PhotoPage({ photo, position, onPostPress, ...handlers }: PhotoPa
   const insets = useSafeAreaInsets();
   const age = useRelativeTime(photo.createdAt);
   const { gesture, photoStyle, isZoomed, toggleZoom } = usePhotoGestures(handlers);
-  const thumbnailSource = useMediaSource(photo.thumbnailUrl, photo.isPrivate ?? false);
+  const thumbnailSource = useMediaSource(photo.thumbnailUrl, false);
   const [hasFailed, setHasFailed] = useState(false);
   const { onPrevious, onNext, onClose } = handlers;
   const imageProps = { isPrivate: photo.isPrivate, contentFit: 'contain', style: StyleSheet.absoluteFill } as const;
@@ -45,7 +45,8 @@ export function PhotoPage({ photo, position, onPostPress, ...handlers }: PhotoPa
             ) : (
               <MediaImage
                 url={photo.url}
-                placeholder={thumbnailSource}
+                // expo-image writes a placeholder to disk whatever the cache policy.
+                placeholder={photo.isPrivate ? undefined : thumbnailSource}
                 placeholderContentFit="contain"
                 allowDownscaling={false}
                 onError={() => setHasFailed(true)}

@@ -65,7 +65,12 @@ export function AvatarField({
         {photoUri === null ? (
           <Avatar user={user} size={AVATAR_SIZE} />
         ) : (
-          <Image source={{ uri: photoUri }} accessibilityLabel={t('photos.attached')} style={styles.photo} />
+          <Image
+            source={{ uri: photoUri }}
+            cachePolicy="none"
+            accessibilityLabel={t('photos.attached')}
+            style={styles.photo}
+          />
         )}
         <View style={styles.badge}>
           <Icon name="camera" size={17} color={colors.onAccent} />

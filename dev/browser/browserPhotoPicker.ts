@@ -22,6 +22,8 @@ const dataUrlStore: JpegStore = {
 
 export const browserPhotoPicker: PhotoPicker = {
   pickPhoto: (source) => pickJpeg(source, dataUrlStore),
+  getPreviewUri: (photo) => photo.uri,
+
   async createUploadBody(photo) {
     const body = new FormData();
     body.append('file', await fetchBlob(photo.uri), 'photo.jpg');

@@ -25,6 +25,8 @@ const draftStore: JpegStore = {
 
 export const devicePhotoPicker: PhotoPicker = {
   pickPhoto: (source) => pickJpeg(source, draftStore),
+  getPreviewUri: (photo) => getDraftFile(photo).uri,
+
   async createUploadBody(photo) {
     const file = getDraftFile(photo);
     // React Native would report a missing file as a network failure.

@@ -58,6 +58,10 @@ it('finds a draft photo after the document directory has moved', async () => {
   expect(body.getParts()).toMatchObject([{ uri: DRAFT_URI }]);
 });
 
+it('previews a draft photo after the document directory has moved', () => {
+  expect(devicePhotoPicker.getPreviewUri({ uri: 'file:///old-documents/draft-photos/a.jpg' })).toBe(DRAFT_URI);
+});
+
 it('rejects the upload of a missing file', async () => {
   await expect(devicePhotoPicker.createUploadBody({ uri: DRAFT_URI })).rejects.toThrow('does not exist');
 });
