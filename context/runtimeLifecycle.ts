@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import type { Unsubscribe } from '@/services/types';
 import { SECOND_MS } from '@/lib/time';
 import { EMPTY_FILTERS } from '@/stores/filterStore';
@@ -37,6 +39,12 @@ function handleUserChange(runtime: Runtime, userId: string | null): void {
   runtime.runInBackground(runtime.queryClient.resetQueries());
 }
 
+/** The list was live until now, unless the app is waking up and only learns that the connection died earlier. */
+function handleConnectionLost({ restAreaStore, clockStore }: Runtime): void {
+  if (AppState.currentState === 'background' || restAreaStore.getState().loadError !== null) return;
+  restAreaStore.setState({ updatedAtMs: clockStore.getState().nowMs });
+}
+
 /** Connects the stores to the server and to each other, until the returned function is called. */
 export function startRuntime(runtime: Runtime): Unsubscribe {
   const { socket, sessionStore, connectionStore, restAreaStore, clockStore, runInBackground } = runtime;
@@ -57,10 +65,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
       if (token !== previous.token) connectionStore.getState().reconnect();
     }),
     connectionStore.subscribe(({ status }, previous) => {
-      // The list was live until the connection dropped.
-      if (previous.status === 'online' && status === 'offline' && restAreaStore.getState().loadError === null) {
-        restAreaStore.setState({ updatedAtMs: clockStore.getState().nowMs });
-      }
+      if (previous.status === 'online' && status === 'offline') handleConnectionLost(runtime);
     }),
     connectionStore.getState().start(),
   ];
