@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { RestArea } from '@/api/generated';
 import { Button } from '@/components/common/Button';
@@ -33,6 +34,7 @@ interface StatusReportFormProps {
 export function StatusReportForm({ userId, restArea }: StatusReportFormProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isRestricted = useRestrictionMessage() !== null;
   const { content, updateContent, ...form } = useStatusReportForm(userId, restArea.id);
   const { pickPhoto } = usePhotoPicker((photo) => updateContent({ photo }));
@@ -79,7 +81,8 @@ export function StatusReportForm({ userId, restArea }: StatusReportFormProps): R
       <Footer>
         <RestrictionNotice />
         {form.submitError !== null && !isRestricted && <Notice tone="danger" message={form.submitError} />}
-        <Disclaimer />
+        {/* The footer rides on the keyboard, and with the disclaimer it would cover the note on a small phone. */}
+        {!isKeyboardVisible && <Disclaimer />}
         <Button
           label={t(form.canRetry ? 'common.retry' : 'statusReport.submit')}
           isLoading={form.isSubmitting}
