@@ -64,6 +64,11 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Pass the difference in through AppServices.' }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'Use router.navigate: a double tap pushes the screen twice.' },
+        { object: 'router', property: 'back', message: 'Use useNavigateBack: a double tap closes two screens.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {

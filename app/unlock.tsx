@@ -8,12 +8,13 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { PremiumContent } from '@/components/premium/PremiumContent';
-import { navigateBack } from '@/hooks/navigation';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useIsPremium } from '@/hooks/usePremium';
 
 /** Premium as a stack screen, so that the locked feature that opened it is still beneath it after unlocking. */
 export default function UnlockRoute(): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { from } = useLocalSearchParams<{ from?: 'calendar' }>();
   const isPremium = useIsPremium();
   return (

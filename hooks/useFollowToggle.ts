@@ -33,7 +33,7 @@ export function useFollowToggle(restArea: RestArea): FollowToggle {
       };
       showToast({ type: 'info', message: t('alerts.follow.withoutPermission', { name }), action });
     } else if (isPaused) {
-      const action = { label: t('common.tabs.premium'), onPress: () => router.push('/unlock') };
+      const action = { label: t('common.tabs.premium'), onPress: () => router.navigate('/unlock') };
       showToast({ type: 'info', message: t('alerts.follow.paused', { name }), action });
     } else {
       showToast({ type: 'success', message: t('alerts.follow.followed', { name }) });

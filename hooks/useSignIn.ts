@@ -7,8 +7,8 @@ import { useRuntime } from '@/context/RuntimeContext';
 import type { GoogleSignInResult } from '@/services/types';
 import { resolveLanguage } from '@/stores/settingsStore';
 
-import { navigateBack } from './navigation';
 import { useErrorMessage } from './useErrorMessage';
+import { useNavigateBack } from './useNavigateBack';
 
 type SignInOutcome = 'newMember' | 'returningMember' | 'cancelled' | 'refused';
 
@@ -22,6 +22,7 @@ interface SignInFlow {
 /** Leaves the sign-in screens, and resumes what the guest was doing. */
 export function useFinishSignIn(): () => void {
   const { sessionStore } = useRuntime();
+  const navigateBack = useNavigateBack();
   return () => {
     const { pendingAction } = sessionStore.getState();
     sessionStore.setState({ pendingAction: null });

@@ -8,8 +8,8 @@ import { REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
 import { getTextError, TEXT_LIMITS } from '@/lib/text';
 import type { Draft, DraftContent } from '@/stores/draftStore';
 
-import { navigateBack } from './navigation';
 import { useDraft } from './useDraft';
+import { useNavigateBack } from './useNavigateBack';
 import { usePhotoUpload } from './usePhotoUpload';
 import { usePostStatus } from './usePostStatus';
 
@@ -27,6 +27,7 @@ interface StatusReportForm {
 
 export function useStatusReportForm(userId: string, restAreaId: string): StatusReportForm {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { draftStore } = useRuntime();
   const draftKey = `status:${restAreaId}` as const;
   const { content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, draftKey);

@@ -23,7 +23,7 @@ export function useRequireMember(): (action?: () => void) => void {
         return;
       }
       sessionStore.setState({ pendingAction: action ?? null });
-      router.push('/sign-in');
+      router.navigate('/sign-in');
     },
     [sessionStore],
   );

@@ -5,11 +5,12 @@ import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ProfileForm } from '@/components/profile/ProfileForm';
-import { navigateBack } from '@/hooks/navigation';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useToast } from '@/hooks/useToast';
 
 export default function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { showToast } = useToast();
 
   function handleSaved(): void {

@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { navigateBack } from '@/hooks/navigation';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useSaveRestArea } from '@/hooks/useRestAreaRecords';
 import { useToast } from '@/hooks/useToast';
 
@@ -48,6 +48,7 @@ interface RestAreaFormProps {
 
 export function RestAreaForm({ isNew, defaultValues }: RestAreaFormProps): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { showToast } = useToast();
   const saveRestArea = useSaveRestArea(isNew);
   const form = useForm<RestAreaValues>({ resolver: yupResolver(createRestAreaSchema(t)), defaultValues });

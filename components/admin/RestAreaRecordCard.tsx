@@ -22,7 +22,7 @@ export function RestAreaRecordCard({ record }: RestAreaRecordCardProps): ReactEl
   const { id, name, nameJa, sortOrder, active } = record;
   const [primaryName, secondaryName] = i18n.language === 'ja' ? [nameJa, name] : [name, nameJa];
   return (
-    <Card onPress={() => router.push({ pathname: '/admin/rest-areas/[id]', params: { id } })} style={styles.card}>
+    <Card onPress={() => router.navigate({ pathname: '/admin/rest-areas/[id]', params: { id } })} style={styles.card}>
       <View style={styles.order}>
         <Text weight="bold" tone={active ? 'accent' : 'textSecondary'}>
           {sortOrder}

@@ -11,7 +11,7 @@ import { useRestAreaRecords } from '@/hooks/useRestAreaRecords';
 import { RestAreaRecordCard } from './RestAreaRecordCard';
 
 function openNewRestArea(): void {
-  router.push('/admin/new-rest-area');
+  router.navigate('/admin/new-rest-area');
 }
 
 export function RestAreaRecordsScreen(): ReactElement {

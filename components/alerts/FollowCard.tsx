@@ -36,7 +36,7 @@ export function FollowCard({ restArea, follow, disabled, onChange }: FollowCardP
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Touchable onPress={() => router.push(`/rest-areas/${restArea.id}`)} style={styles.link}>
+        <Touchable onPress={() => router.navigate(`/rest-areas/${restArea.id}`)} style={styles.link}>
           <Text size="large" weight="bold" style={styles.name}>
             {name}
           </Text>

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { navigateBack } from '@/hooks/navigation';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useSignIn } from '@/hooks/useSignIn';
 import { GoogleMark } from '@/icons/GoogleMark';
 import { brandColors } from '@/lib/colors';
@@ -19,6 +19,7 @@ const DOCUMENTS = ['rules', 'privacy'] as const;
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { isSigningIn, failureMessage, signIn } = useSignIn();
   return (
     <BrandScreen tagline={t('auth.tagline')} onClosePress={navigateBack}>
@@ -36,7 +37,12 @@ export function SignInScreen(): ReactElement {
         </Text>
         <View style={styles.documents}>
           {DOCUMENTS.map((document) => (
-            <Touchable key={document} role="link" onPress={() => router.push(`/${document}`)} style={styles.document}>
+            <Touchable
+              key={document}
+              role="link"
+              onPress={() => router.navigate(`/${document}`)}
+              style={styles.document}
+            >
               <Text size="small" weight="semibold" color={brandColors.white} style={styles.documentLabel}>
                 {t(`auth.${document}`)}
               </Text>

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { useRuntime } from '@/context/RuntimeContext';
-import { navigateBack } from '@/hooks/navigation';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { usePostActions } from '@/hooks/usePostActions';
 
 interface UnavailablePostProps {
@@ -14,6 +14,7 @@ interface UnavailablePostProps {
 /** Stands in for the thread of a post that is hidden, under review, or by a blocked member. */
 export function UnavailablePost({ postId }: UnavailablePostProps): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { unhidePost } = usePostActions();
   const isHidden = useStore(useRuntime().filterStore, ({ hiddenPostIds }) => hiddenPostIds.includes(postId));
   const reason = isHidden ? 'hidden' : 'unavailable';

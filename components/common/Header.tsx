@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { brandColors } from '@/lib/colors';
-import { navigateBack } from '@/hooks/navigation';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
@@ -21,6 +21,7 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, hasBackButton = false, leading, trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (

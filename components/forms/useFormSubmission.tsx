@@ -64,8 +64,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
       return;
     }
     isSaved.current = true;
-    // The member may have left during the request; navigating now would close another screen.
-    if (navigation.isFocused()) onSaved();
+    onSaved();
   }
 
   return {

@@ -12,8 +12,8 @@ import { Text } from '@/components/common/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { navigateBack } from '@/hooks/navigation';
 import { useRestrictionMessage } from '@/hooks/useErrorMessage';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useReportContent } from '@/hooks/useReportContent';
 import { useToast } from '@/hooks/useToast';
 import { createTextSchema, TEXT_LIMITS } from '@/lib/text';
@@ -39,6 +39,7 @@ function createReportSchema(t: TFunction): ObjectSchema<ReportValues> {
 
 export function ContentReportForm({ postId, commentId }: ContentReportFormProps): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   const { showToast } = useToast();
   const isRestricted = useRestrictionMessage() !== null;
   const form = useForm<ReportValues>({

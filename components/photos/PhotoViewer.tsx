@@ -9,8 +9,8 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Skeleton } from '@/components/common/Skeleton';
 import { openThread } from '@/components/posts/postNavigation';
-import { navigateBack } from '@/hooks/navigation';
 import { useAlbumPhotos, type PhotoAlbum } from '@/hooks/useAlbumPhotos';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { usePostRequest } from '@/hooks/usePost';
 import { radii } from '@/lib/theme';
 
@@ -23,6 +23,7 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ initialPostId, album }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
   // The photo is tracked by its post, because the album can change while it is open.
   const [postId, setPostId] = useState(initialPostId);
   const { isPending, error, refetch } = usePostRequest(initialPostId);

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { PhotoAlbum } from '@/hooks/useAlbumPhotos';
 
 export function openThread(postId: string): void {
-  router.push({ pathname: '/posts/[id]', params: { id: postId } });
+  router.navigate({ pathname: '/posts/[id]', params: { id: postId } });
 }
 
 /** Without `album`, the viewer shows this post's photo alone. */
 export function openPhotoViewer(postId: string, album?: PhotoAlbum): void {
-  router.push({ pathname: '/posts/[id]/photo', params: { id: postId, ...album } });
+  router.navigate({ pathname: '/posts/[id]/photo', params: { id: postId, ...album } });
 }

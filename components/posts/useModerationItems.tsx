@@ -39,7 +39,7 @@ export function useModerationItems(): (target: ModerationTarget) => MenuItem[] {
       icon: 'flag-outline',
       label: t('posts.report'),
       isDestructive: true,
-      onPress: () => requireMember(() => router.push({ pathname: '/posts/[id]/report', params })),
+      onPress: () => requireMember(() => router.navigate({ pathname: '/posts/[id]/report', params })),
     };
     if (author === null) return [reportItem];
     const label = t('posts.block', { nickname: author.nickname });

@@ -67,7 +67,7 @@ export function LockedWeeks({ weeks, today, children }: LockedWeeksProps): React
           <Button
             size="compact"
             label={t('predictions.unlock.action')}
-            onPress={() => router.push('/unlock?from=calendar')}
+            onPress={() => router.navigate('/unlock?from=calendar')}
           />
         </Card>
       </View>

@@ -38,7 +38,7 @@ export function TodayCard({ restArea }: TodayCardProps): ReactElement {
   return (
     <Card
       accessibilityHint={t('predictions.openCalendarHint')}
-      onPress={() => router.push(`/rest-areas/${restArea.id}/calendar`)}
+      onPress={() => router.navigate(`/rest-areas/${restArea.id}/calendar`)}
       style={styles.card}
     >
       <EstimateHeading title={t('predictions.today')} prediction={today} hasChevron />

@@ -12,5 +12,7 @@ interface LinkRowProps {
 }
 
 export function LinkRow({ icon, label, href, count }: LinkRowProps): ReactElement {
-  return <ListRow icon={icon} label={label} value={count?.toString()} hasChevron onPress={() => router.push(href)} />;
+  return (
+    <ListRow icon={icon} label={label} value={count?.toString()} hasChevron onPress={() => router.navigate(href)} />
+  );
 }

@@ -32,7 +32,7 @@ export function ProfileHeader({ user }: ProfileHeaderProps): ReactElement {
           icon="pencil"
           label={t('profile.edit')}
           accessibilityLabel={t('profile.editTitle')}
-          onPress={() => router.push('/profile/edit')}
+          onPress={() => router.navigate('/profile/edit')}
         />
       }
     />

@@ -19,7 +19,7 @@ interface NearbyRowProps {
 export function NearbyRow({ restArea, distanceKm }: NearbyRowProps): ReactElement {
   const { name, route } = useRestAreaLabels(restArea);
   return (
-    <Touchable onPress={() => router.push(`/rest-areas/${restArea.id}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(`/rest-areas/${restArea.id}`)} style={styles.row}>
       <View style={styles.labels}>
         <Text weight="bold">{name}</Text>
         <Text size="small" tone="textSecondary">

@@ -32,7 +32,7 @@ export function RestAreaActions({ restAreaId, onReportPress }: RestAreaActionsPr
       {DESTINATIONS.map(({ name, icon }) => (
         <Touchable
           key={name}
-          onPress={() => router.push(`/rest-areas/${restAreaId}/${name}`)}
+          onPress={() => router.navigate(`/rest-areas/${restAreaId}/${name}`)}
           style={styles.destination}
         >
           <Icon name={icon} />

@@ -37,7 +37,7 @@ export const RestAreaRow = memo(function RestAreaRow({ restArea, distanceKm }: R
   return (
     <Card
       aria-label={[name, t(`status.${status}`), age, details].join(', ')}
-      onPress={() => router.push(`/rest-areas/${id}`)}
+      onPress={() => router.navigate(`/rest-areas/${id}`)}
       style={styles.card}
     >
       <RestAreaThumbnail restArea={restArea} />

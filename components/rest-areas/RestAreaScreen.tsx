@@ -40,7 +40,7 @@ export function RestAreaScreen({ restArea }: RestAreaScreenProps): ReactElement 
   const subtitle = [name === nameJa ? '' : nameJa, route].filter(Boolean).join(' · ');
 
   function handleReport(): void {
-    requireMember(() => router.push(`/rest-areas/${id}/report`));
+    requireMember(() => router.navigate(`/rest-areas/${id}/report`));
   }
 
   return (

@@ -68,7 +68,7 @@ it('restores the toggles when an unfollow is undone', async () => {
 });
 
 it('follows after a guest has signed in', async () => {
-  jest.spyOn(router, 'push').mockImplementation(() => {});
+  jest.spyOn(router, 'navigate').mockImplementation(() => {});
   const { runtime } = renderButton({ user: null });
   await pressButton('Follow');
 

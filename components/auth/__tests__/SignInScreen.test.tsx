@@ -6,8 +6,6 @@ import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime
 
 import { SignInScreen } from '../SignInScreen';
 
-jest.mock('@/hooks/navigation');
-
 const SUCCESS = { type: 'success', idToken: 'id-token' } as const;
 
 function renderScreen(result: GoogleSignInResult) {

@@ -81,13 +81,13 @@ it('closes the comments of a deleted post', async () => {
 });
 
 it('opens the report form with the id of a comment', async () => {
-  const pushSpy = jest.spyOn(router, 'push').mockImplementation();
+  const navigateSpy = jest.spyOn(router, 'navigate').mockImplementation();
   await renderThread({ ...post, state: 'deleted', text: '' });
 
   await pressButton('More actions');
   await pressButton('Report');
 
-  expect(pushSpy).toHaveBeenCalledWith({
+  expect(navigateSpy).toHaveBeenCalledWith({
     pathname: '/posts/[id]/report',
     params: { id: post.id, commentId: comment.id },
   });

@@ -7,8 +7,6 @@ import { createTestRuntime, renderWithRuntime, stubApi, stubApiError } from '@/t
 
 import { StatusReportScreen } from '../StatusReportScreen';
 
-jest.mock('@/hooks/navigation');
-
 const user = createUser();
 
 function renderForm(runtime: Runtime, restArea = createRestArea()) {
