@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useSetting } from '@/hooks/useSetting';
 
 import { WelcomeScreen } from './WelcomeScreen';
@@ -12,6 +13,7 @@ interface WelcomeGateProps {
 /** Covers the app until the disclaimer is accepted. The navigator stays mounted, so a link keeps its destination. */
 export function WelcomeGate({ children }: WelcomeGateProps): ReactElement {
   const [hasSeenWelcome, setHasSeenWelcome] = useSetting('hasSeenWelcome');
+  useHardwareBack(!hasSeenWelcome, BackHandler.exitApp);
   return (
     <>
       <View aria-hidden={!hasSeenWelcome} collapsable={false} style={styles.app}>

@@ -1,11 +1,12 @@
 import { usePathname } from 'expo-router';
 import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useCurrentOverlay, useOverlay } from '@/hooks/useOverlay';
 import { brandColors } from '@/lib/colors';
 import { spacing, TRANSITION_MS } from '@/lib/theme';
@@ -28,15 +29,7 @@ export function OverlayHost({ children }: OverlayHostProps): ReactElement {
 
   // A tapped alert or a link can navigate while an overlay is open.
   useEffect(() => closeOverlay(), [pathname, closeOverlay]);
-
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOverlay();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, closeOverlay]);
+  useHardwareBack(isOpen, closeOverlay);
 
   return (
     <>
