@@ -11,6 +11,8 @@ import type { Services } from './services.js';
 
 /** Longer than the idle timeout of common reverse proxies, so that the proxy is the side that closes. */
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+/** With Node's default of 511, a burst of reconnects loses SYNs. The kernel caps this at net.core.somaxconn. */
+const LISTEN_BACKLOG = 16_384;
 const IDLE_CHECK_INTERVAL_MS = 20;
 
 export interface RunningServer {
@@ -43,7 +45,7 @@ export async function startServer(services: Services, app: App = createApp(servi
   const realtime = await startRealtime(services, httpServer);
 
   const { HOST, PORT } = services.config;
-  await once(httpServer.listen(PORT, HOST), 'listening').catch((error: Error) => {
+  await once(httpServer.listen(PORT, HOST, LISTEN_BACKLOG), 'listening').catch((error: Error) => {
     throw new OperatorError(`Cannot listen on PORT ${PORT} (${error.message}).`);
   });
 
