@@ -4,7 +4,7 @@ import { reserveChangeTimestamps } from '../rest-areas/change-queries.js';
 import { recordRestAreaChange } from '../rest-areas/changes.js';
 import type { Services } from '../services.js';
 import type { PostReference } from './post.js';
-import { markPostsDeleted, setUpdatedAt } from './write-queries.js';
+import { listPostsOnNewestPages, markPostsDeleted, setUpdatedAt } from './write-queries.js';
 
 // Every write to a post calls one of these functions in its transaction, and holds the rest area's lock.
 
@@ -22,18 +22,43 @@ export async function recordPostCreation(
   if (affectsRestArea(post)) await recordRestAreaChange(services, tx, post.restAreaId, createdAt);
 }
 
-/** For a change of text, state or author. */
+function groupByRestArea(posts: PostReference[]): [string, PostReference[]][] {
+  const restAreaIds = [...new Set(posts.map(({ restAreaId }) => restAreaId))];
+  return restAreaIds.map((restAreaId) => [restAreaId, posts.filter((post) => post.restAreaId === restAreaId)]);
+}
+
+/** Makes the posts of one rest area reach the live rooms and the next sync. Returns the first change timestamp. */
+async function announcePosts(
+  { clock }: Services,
+  tx: Transaction,
+  restAreaId: string,
+  posts: PostReference[],
+): Promise<Date> {
+  const postIds = posts.map(({ id }) => id);
+  const changedAt = await reserveChangeTimestamps(tx, restAreaId, clock.now(), posts.length);
+  await setUpdatedAt(tx, postIds, changedAt);
+  await publishUpdates(
+    tx,
+    postIds.map((postId) => ({ type: 'postUpdated', restAreaId, postId })),
+  );
+  return changedAt;
+}
+
+/** For a change of text or state, or a deleted author. */
 export async function recordPostChanges(services: Services, tx: Transaction, allPosts: PostReference[]): Promise<void> {
-  for (const restAreaId of new Set(allPosts.map((post) => post.restAreaId))) {
-    const posts = allPosts.filter((post) => post.restAreaId === restAreaId);
-    const postIds = posts.map(({ id }) => id);
-    const changedAt = await reserveChangeTimestamps(tx, restAreaId, services.clock.now(), posts.length);
-    await setUpdatedAt(tx, postIds, changedAt);
-    await publishUpdates(
-      tx,
-      postIds.map((postId) => ({ type: 'postUpdated', restAreaId, postId })),
-    );
+  for (const [restAreaId, posts] of groupByRestArea(allPosts)) {
+    const changedAt = await announcePosts(services, tx, restAreaId, posts);
     if (posts.some(affectsRestArea)) await recordRestAreaChange(services, tx, restAreaId, changedAt);
+  }
+}
+
+/**
+ * For a new nickname or avatar. Phones store only the newest page of each rest area, so only the member's posts on
+ * those pages are announced, however long their history. Requires the user's lock, and takes the rest areas' locks.
+ */
+export async function recordAuthorChange(services: Services, tx: Transaction, userId: string): Promise<void> {
+  for (const [restAreaId, posts] of groupByRestArea(await listPostsOnNewestPages(tx, userId))) {
+    await announcePosts(services, tx, restAreaId, posts);
   }
 }
 

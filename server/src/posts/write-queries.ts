@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '../common/pagination.js';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/database.js';
 import type { PostReference } from './post.js';
 import type { NewPost } from './schemas.js';
@@ -63,6 +64,19 @@ export async function listPostIdsCreatedAfter(db: Queryable, userId: string, tim
     time,
   ]);
   return rows.map(({ id }) => id);
+}
+
+/** The user's posts among the newest `PAGE_SIZE` of each rest area, in the rest areas' lock order. */
+export async function listPostsOnNewestPages(db: Queryable, userId: string): Promise<PostReference[]> {
+  const { rows } = await db.query<PostReference>(
+    `SELECT ${POST_REFERENCE_COLUMNS}
+     FROM rest_areas area,
+       LATERAL (SELECT * FROM posts WHERE rest_area_id = area.id ORDER BY created_at DESC LIMIT $2) p
+     WHERE p.user_id = $1
+     ORDER BY area.id, p.created_at`,
+    [userId, PAGE_SIZE],
+  );
+  return rows;
 }
 
 /** Detaches the author and the photos. Returns the posts as they were, oldest first. */

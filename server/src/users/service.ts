@@ -2,6 +2,9 @@ import type { Viewer } from '../auth/viewer.js';
 import { ApiError, createNotFoundError } from '../common/errors.js';
 import type { Transaction } from '../db/database.js';
 import { attachUpload } from '../media/attachment.js';
+import { recordAuthorChange } from '../posts/changes.js';
+import { PROFILE_QUOTA } from '../quotas/quotas.js';
+import { consumeQuota } from '../quotas/service.js';
 import type { Services } from '../services.js';
 import {
   deleteBlock,
@@ -35,9 +38,9 @@ export async function getProfile({ db, clock }: Services, member: Viewer): Promi
   return toUser(requireAccount(await findUser(db, member.userId)), clock.now());
 }
 
-export function updateProfile({ db, clock }: Services, member: Viewer, update: ProfileUpdate): Promise<User> {
-  return db.runTransaction(async (tx) => {
-    const now = clock.now();
+export function updateProfile(services: Services, member: Viewer, update: ProfileUpdate): Promise<User> {
+  return services.db.runTransaction(async (tx) => {
+    const now = services.clock.now();
     const user = await lockMember(tx, member.userId);
     const { nickname = user.nickname, language = user.language, avatarUrl } = update;
 
@@ -51,6 +54,10 @@ export function updateProfile({ db, clock }: Services, member: Viewer, update: P
 
     const updatedUser = { ...user, nickname, language, avatarId };
     await saveProfile(tx, updatedUser);
+    if (nickname !== user.nickname || avatarId !== user.avatarId) {
+      await consumeQuota(tx, user.id, PROFILE_QUOTA, now);
+      await recordAuthorChange(services, tx, user.id);
+    }
     return toUser(updatedUser, now);
   });
 }
