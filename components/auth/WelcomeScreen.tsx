@@ -27,7 +27,10 @@ export function WelcomeScreen({ onAcceptPress }: WelcomeScreenProps): ReactEleme
     { icon: 'warning', color: levelColors[2], ...t('auth.welcome.safety', { returnObjects: true }) },
   ];
   return (
-    <BrandScreen tagline={t('auth.welcome.tagline')}>
+    <BrandScreen
+      tagline={t('auth.welcome.tagline')}
+      footer={<Button label={t('auth.welcome.accept')} onPress={onAcceptPress} />}
+    >
       <View style={styles.points}>
         {points.map(({ icon, color, title, message }) => (
           <View key={icon} accessible style={styles.point}>
@@ -43,7 +46,6 @@ export function WelcomeScreen({ onAcceptPress }: WelcomeScreenProps): ReactEleme
           </View>
         ))}
       </View>
-      <Button label={t('auth.welcome.accept')} onPress={onAcceptPress} />
     </BrandScreen>
   );
 }

@@ -62,6 +62,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 380,
     alignSelf: 'center',
     marginVertical: 'auto',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },

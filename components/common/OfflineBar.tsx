@@ -22,5 +22,5 @@ export function OfflineBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  bar: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
 });

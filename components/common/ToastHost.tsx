@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -12,8 +12,8 @@ import { Notice } from './Notice';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
 
-/** Below the header, where a toast covers neither Back, nor a footer, nor the keyboard. */
-const HEADER_CLEARANCE = 78;
+/** Above a footer or the tab bar with its banner, and away from the status at the top of a screen. */
+const FOOTER_CLEARANCE = 132;
 
 const TOAST_STYLES = {
   info: { tone: 'inverse', icon: 'information-circle' },
@@ -24,7 +24,7 @@ const TOAST_STYLES = {
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const toast = useCurrentToast();
   const { hideToast } = useToast();
 
@@ -43,8 +43,8 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.position, { top: top + HEADER_CLEARANCE }, !action && styles.passive]}>
-      <Animated.View key={toast.id} entering={FadeInUp.duration(TRANSITION_MS)}>
+    <KeyboardStickyView style={[styles.position, { bottom: bottom + FOOTER_CLEARANCE }, !action && styles.passive]}>
+      <Animated.View key={toast.id} entering={FadeInDown.duration(TRANSITION_MS)}>
         <Notice
           {...TOAST_STYLES[toast.type]}
           message={toast.message}
@@ -53,7 +53,7 @@ export function ToastHost(): ReactElement | null {
           style={styles.toast}
         />
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -4,9 +4,10 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { REPOSITORY_DIRECTORY } from '@/dev/scripts/checkPrerequisites';
+import { type ColorScheme, colorsByScheme } from '@/lib/colors';
 import { createI18n, type Language } from '@/lib/i18n';
 
-import { type OpenPhone, test } from './fixtures';
+import { expect, type OpenPhone, test } from './fixtures';
 import { SCREEN_SIZES } from './phone';
 import type { ServerClient } from './serverClient';
 
@@ -24,7 +25,7 @@ function selectVariants<Value extends string | number>(values: Value[]) {
 }
 
 const languages = selectVariants<Language>(['en', 'ja']);
-const colorSchemes = selectVariants<'light' | 'dark'>(['light', 'dark']);
+const colorSchemes = selectVariants<ColorScheme>(['light', 'dark']);
 const widths = selectVariants<keyof typeof SCREEN_SIZES>([390, 320]);
 
 interface SceneContext {
@@ -55,6 +56,19 @@ async function saveStableScreenshot(page: Page, filePath: string) {
   }
 }
 
+/** Chromium drops the change event if a render reads the media query first, so the switch may have to be repeated. */
+async function switchColorScheme(page: Page, colorScheme: ColorScheme) {
+  const { background } = colorsByScheme[colorScheme];
+  const channels = [1, 3, 5].map((offset) => parseInt(background.slice(offset, offset + 2), 16));
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'light' ? 'dark' : 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels.join(', ')})`, { timeout: 2000 });
+  }).toPass();
+}
+
 async function captureVariants(page: Page, name: string, language: Language, subject?: Locator) {
   const session = await page.context().newCDPSession(page);
   async function emulateScreen(width: keyof typeof SCREEN_SIZES) {
@@ -66,7 +80,7 @@ async function captureVariants(page: Page, name: string, language: Language, sub
     await emulateScreen(width);
     await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     for (const colorScheme of colorSchemes) {
-      await page.emulateMedia({ colorScheme });
+      await switchColorScheme(page, colorScheme);
       await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}-${colorScheme}-${width}.png`));
     }
   }

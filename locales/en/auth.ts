@@ -14,7 +14,7 @@ export const auth = {
     skip: 'Skip',
   },
   welcome: {
-    tagline: 'Is it open? Is there space? Ask the drivers who are there.',
+    tagline: 'Is it open? Is there space?\nAsk the drivers who are there.',
     live: { title: 'Live from the car park', message: 'Status, photos and chat for Tokyo’s expressway rest areas.' },
     disclaimerTitle: 'Always double-check',
     safety: { title: 'Don’t use this while driving', message: 'Park first, or hand the phone to a passenger.' },

@@ -5,7 +5,7 @@ export const errors = {
   textTooShort: 'Use at least {{minLength}} characters.',
   VALIDATION_FAILED: 'That couldn’t be accepted. Check what you entered.',
   TEXT_TOO_LONG: 'That’s too long. The limit is {{maxLength}} characters.',
-  TEXT_BLANK: 'Write something first.',
+  TEXT_BLANK: 'This can’t be blank.',
   INVALID_PHOTO: 'The photo couldn’t be attached. Please try again.',
   UNAUTHENTICATED: 'You were signed out. Please sign in again.',
   INVALID_ID_TOKEN: 'Google couldn’t confirm your account. Please try again.',

@@ -1,14 +1,14 @@
 export const restAreas = {
-  subtitleLive: '首都圏PAのリアルタイム情報',
+  subtitleLive: '首都圏PAのライブ情報',
   subtitle: '首都圏のパーキングエリア',
-  empty: { title: 'PAがまだありません', message: '登録されると、ここに表示されます。', action: '更新' },
+  empty: { title: 'PAがまだありません', message: '登録されるとここに並びます。', action: '更新' },
   sort: {
     title: '並べ替え',
     button: '並べ替え：{{mode}}',
     featured: 'おすすめ順',
     distance: '近い順',
     name: '名前順',
-    distanceHint: '位置情報は端末の外に送信されません。',
+    distanceHint: '位置情報は送信されません。',
     denied: '位置情報がオフのため、名前順で表示しています。',
     unavailable: '現在地を取得できないため、名前順で表示しています。',
   },

@@ -6,7 +6,7 @@ export const statusReport = {
   openStateQuestion: '開放されましたか？',
   congestionAlternative: '混み具合の報告はこちら',
   closureHint: '閉鎖中と報告されています。解除できるのは「開放中」の報告だけです。',
-  levelHint: { empty: 'どこでも停められる', normal: 'すぐ停められる', crowded: '残りわずか', full: '空きなし' },
+  levelHint: { empty: 'どこでも駐車可', normal: 'すぐ停められる', crowded: '残りわずか', full: '空きなし' },
   note: 'ひとこと（任意）',
   notePlaceholder: '入口の渋滞、パトカー、工事など',
   choiceRequired: '状況を選んでください。',

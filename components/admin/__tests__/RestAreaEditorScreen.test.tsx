@@ -59,7 +59,7 @@ it('deactivates a rest area and keeps its other fields', async () => {
 });
 
 it.each([
-  ['Japanese name', '\u3000', 'Write something first.'],
+  ['Japanese name', '\u3000', 'This can’t be blank.'],
   ['Latitude', '139.6983', /from −90 to 90/],
   ['Longitude', '', /from −180 to 180/],
   ['Order', '1.5', /a whole number/],
