@@ -8,6 +8,8 @@ export const TRANSITION_MS = 200;
 
 /** Text follows the system font scale up to this factor. */
 export const MAX_FONT_SCALE = 2;
+/** A header never scrolls away and shares its row with controls, so its text grows less. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
 
 /** One family with every weight, so that the system's Japanese fallback takes the same weight. */
 export const FONT_FAMILY = 'Mulish';

@@ -9,6 +9,7 @@ import type { OutgoingMessage } from '@/hooks/useComposer';
 import { useRestAreaLabels, useStatusSource } from '@/hooks/useRestArea';
 import { useSendMessage } from '@/hooks/useSendMessage';
 import { TEXT_LIMITS } from '@/lib/text';
+import { MAX_HEADER_FONT_SCALE } from '@/lib/theme';
 
 import { ChatRoom } from './ChatRoom';
 import { Composer } from './Composer';
@@ -34,7 +35,12 @@ export function ChatScreen({ restArea }: ChatScreenProps): ReactElement {
   return (
     <Screen
       header={
-        <Header title={name} subtitle={statusSource} hasBackButton trailing={<StatusChip restArea={restArea} />} />
+        <Header
+          title={name}
+          subtitle={statusSource}
+          hasBackButton
+          trailing={<StatusChip restArea={restArea} maxFontScale={MAX_HEADER_FONT_SCALE} />}
+        />
       }
     >
       <ConversationLayout

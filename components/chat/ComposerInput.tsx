@@ -34,7 +34,7 @@ export function ComposerInput({
     >
       {/* An invisible copy sizes the field, so it also follows text that was restored or cleared instead of typed. */}
       <Text aria-hidden style={[composerStyles.fieldText, styles.sizer]}>
-        {`${value}\u200B`}
+        {`${value || placeholder}\u200B`}
       </Text>
       <TextInput
         aria-label={label}

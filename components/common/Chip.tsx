@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ToneName } from '@/lib/colors';
-import { radii, spacing } from '@/lib/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,15 +21,27 @@ interface ChipProps {
   tone?: ToneName;
   icon?: IconName;
   size?: ChipSize;
+  maxFontScale?: number;
 }
 
-export function Chip({ label, tone = 'neutral', icon, size = 'regular' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  size = 'regular',
+  maxFontScale = MAX_FONT_SCALE,
+}: ChipProps): ReactElement {
   const { background, label: labelColor } = useTheme().colors.tones[tone];
   const { textSize, iconSize, ...padding } = CHIP_SIZES[size];
   return (
     <View style={[styles.chip, padding, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={iconSize} color={labelColor} />}
-      <Text size={textSize} weight={size === 'large' ? 'extraBold' : 'bold'} color={labelColor}>
+      <Text
+        size={textSize}
+        weight={size === 'large' ? 'extraBold' : 'bold'}
+        color={labelColor}
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { brandColors } from '@/lib/colors';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { radii, spacing } from '@/lib/theme';
+import { MAX_HEADER_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,11 +38,18 @@ export function Header({ title, subtitle, hasBackButton = false, leading, traili
       )}
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" size="title" weight="bold" color={brandColors.white} numberOfLines={2}>
+        <Text
+          role="heading"
+          size="title"
+          weight="bold"
+          color={brandColors.white}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text size="small" color={brandColors.white} numberOfLines={2}>
+          <Text size="small" color={brandColors.white} numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { brandColors } from '@/lib/colors';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** The title shares the row, so the label grows less than other text. */
-const MAX_LABEL_SCALE = 1.2;
 
 interface HeaderButtonProps {
   icon: IconName;
@@ -34,7 +31,7 @@ export function HeaderButton({
         ) : (
           <Icon name={icon} size={15} color={brandColors.white} />
         )}
-        <Text size="small" weight="bold" color={brandColors.white} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        <Text size="small" weight="bold" color={brandColors.white} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {label}
         </Text>
       </View>

@@ -55,6 +55,6 @@ export function StatusConfirmation({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, columnGap: spacing.md },
-  answers: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: spacing.sm },
+  answers: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   answer: { flexGrow: 1, flexShrink: 1 },
 });

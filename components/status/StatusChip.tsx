@@ -10,13 +10,14 @@ import { STATUS_APPEARANCE } from './statusAppearance';
 interface StatusChipProps {
   restArea: RestArea;
   size?: ChipSize;
+  maxFontScale?: number;
 }
 
 /** A rest area's derived status. An expired one loses its colour, so that it does not read as current. */
-export function StatusChip({ restArea, size }: StatusChipProps): ReactElement {
+export function StatusChip({ restArea, ...props }: StatusChipProps): ReactElement {
   const { t } = useTranslation();
   const appearance = useIsStatusExpired(restArea)
     ? ({ icon: 'time-outline', tone: 'neutral' } as const)
     : STATUS_APPEARANCE[restArea.status];
-  return <Chip label={t(`status.${restArea.status}`)} size={size} {...appearance} />;
+  return <Chip label={t(`status.${restArea.status}`)} {...props} {...appearance} />;
 }
