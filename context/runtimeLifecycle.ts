@@ -7,6 +7,7 @@ import { subscribeToUserId } from '@/stores/sessionStore';
 
 import type { Runtime } from './createRuntime';
 import { startPostSync } from './postLifecycle';
+import { startServerSync } from './serverSync';
 
 const CLOCK_TICK_MS = 10 * SECOND_MS;
 
@@ -18,17 +19,6 @@ export async function restoreRuntime(runtime: Runtime): Promise<void> {
     runtime.sessionActions.restoreSession().then(runtime.postCache.restoreRooms),
     ...persistedStores.map((store) => store.persist.rehydrate()),
   ]);
-}
-
-/** Fetches whatever may have changed while events were not arriving. */
-function syncWithServer(runtime: Runtime): void {
-  const { sessionActions, restAreaStore, filterStore, queryClient, runInBackground } = runtime;
-  runInBackground(restAreaStore.getState().loadRestAreas());
-  runInBackground(sessionActions.refreshUser());
-  runInBackground(sessionActions.revokePendingTokens());
-  runInBackground(filterStore.getState().loadFilters());
-  runInBackground(runtime.pushStore.getState().syncPushToken());
-  runInBackground(queryClient.invalidateQueries());
 }
 
 /** Nothing that was loaded for one member may be shown to the next. */
@@ -48,17 +38,16 @@ function handleConnectionLost({ restAreaStore, clockStore }: Runtime): void {
 /** Connects the stores to the server and to each other, until the returned function is called. */
 export function startRuntime(runtime: Runtime): Unsubscribe {
   const { socket, sessionStore, connectionStore, restAreaStore, clockStore, runInBackground } = runtime;
-  const handleSync = (): void => syncWithServer(runtime);
   const handleAccountUpdate = (): void => runInBackground(runtime.sessionActions.refreshUser());
   const handleStatusUpdate = restAreaStore.getState().applyUpdate;
 
-  socket.on('connect', handleSync).on('sync:required', handleSync);
   socket.on('account:update', handleAccountUpdate).on('status:update', handleStatusUpdate);
   runtime.services.crashReporter.setUserId(sessionStore.getState().user?.id ?? null);
   const clockTimer = setInterval(clockStore.getState().tick, CLOCK_TICK_MS);
 
   const subscriptions = [
-    // First, so that the posts are cleared before the queries that refill them are reset.
+    startServerSync(runtime),
+    // Before `handleUserChange`, so that the posts are cleared before the queries that refill them are reset.
     startPostSync(runtime),
     subscribeToUserId(sessionStore, (userId) => handleUserChange(runtime, userId)),
     sessionStore.subscribe(({ token }, previous) => {
@@ -73,7 +62,6 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(clockTimer);
-    socket.off('connect', handleSync).off('sync:required', handleSync);
     socket.off('account:update', handleAccountUpdate).off('status:update', handleStatusUpdate);
   };
 }

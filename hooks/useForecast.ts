@@ -36,6 +36,8 @@ export function useForecast(restAreaId: string): ForecastState {
     queryKey: ['predictions', restAreaId],
     queryFn: async () => (await api.getPredictions({ path: { id: restAreaId } })).data,
     staleTime: STALE_TIME_MS,
+    // A rest area that was opened once still has its estimate after the connection has dropped.
+    gcTime: Infinity,
     refetchInterval: ({ state }) =>
       state.status === 'success' && state.data?.today !== todayDate && DATE_CHANGE_REFETCH_INTERVAL_MS,
   });

@@ -61,10 +61,13 @@ export function createConnectionStore(socket: AppSocket, onSessionRejected: () =
         socket.connect();
         // The socket tells whether the server is reachable, so NetInfo's own probe of a third-party URL is off.
         NetInfo.configure({ reachabilityShouldRun: () => false });
-        const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
-          // Without a network the socket would look connected until its ping timeout.
+        let previousNetworkType: string | undefined;
+        const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
+          const hasSwitchedNetwork = previousNetworkType !== undefined && type !== previousNetworkType;
+          previousNetworkType = type;
+          // Without a network, or on another one, the socket would look connected until its ping timeout.
           if (isConnected === false) set({ status: 'offline' });
-          if (get().status === 'offline') reconnect();
+          if (get().status === 'offline' || hasSwitchedNetwork) reconnect();
         });
         // A suspended app's socket can be dead without having been closed.
         let previousAppState = AppState.currentState;

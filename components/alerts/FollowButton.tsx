@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { HeaderButton } from '@/components/common/HeaderButton';
+import { useIsOffline } from '@/hooks/useConnection';
 import { useFollowToggle } from '@/hooks/useFollowToggle';
 
 interface FollowButtonProps {
@@ -12,10 +13,12 @@ interface FollowButtonProps {
 export function FollowButton({ restArea }: FollowButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isFollowing, toggleFollow } = useFollowToggle(restArea);
+  const isOffline = useIsOffline();
   return (
     <HeaderButton
       icon={isFollowing ? 'notifications' : 'notifications-outline'}
       label={t(isFollowing ? 'alerts.follow.following' : 'alerts.follow.action')}
+      disabled={isOffline}
       onPress={toggleFollow}
     />
   );

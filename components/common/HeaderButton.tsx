@@ -14,6 +14,7 @@ interface HeaderButtonProps {
   onPress: () => void;
   accessibilityLabel?: string;
   isLoading?: boolean;
+  disabled?: boolean;
 }
 
 export function HeaderButton({
@@ -22,9 +23,16 @@ export function HeaderButton({
   onPress,
   accessibilityLabel = label,
   isLoading = false,
+  disabled,
 }: HeaderButtonProps): ReactElement {
   return (
-    <Touchable aria-label={accessibilityLabel} aria-busy={isLoading} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={styles.pill}>
         {isLoading ? (
           <ActivityIndicator color={brandColors.white} />

@@ -7,6 +7,7 @@ import type { RestArea } from '@/api/generated';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { useNowSelector } from '@/hooks/useClock';
+import { useIsOffline } from '@/hooks/useConnection';
 import { useForecast } from '@/hooks/useForecast';
 import { spacing } from '@/lib/theme';
 import { toJapanTime } from '@/lib/time';
@@ -27,7 +28,11 @@ export function TodayCard({ restArea }: TodayCardProps): ReactElement {
   const { t } = useTranslation();
   const state = useForecast(restArea.id);
   const hour = useNowSelector((nowMs) => toJapanTime(nowMs).hour());
+  const isOffline = useIsOffline();
 
+  if (isOffline && state.status !== 'ready') {
+    return <Notice tone="neutral" icon="stats-chart" message={t('predictions.offline')} />;
+  }
   if (state.status === 'loading') return <ChartSkeleton height={2 * BAR_HEIGHT} />;
   if (state.status === 'error') {
     const action = { label: t('common.retry'), onPress: state.retry };

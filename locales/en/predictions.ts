@@ -13,6 +13,7 @@ export const predictions = {
   nextMonth: 'Next month',
   chartLabel: 'Estimate by hour',
   openCalendarHint: 'Opens the calendar',
+  offline: 'Today’s estimate will appear when you’re back online.',
   loadFailed: 'Couldn’t load today’s estimate.',
   summary: {
     busiest: 'Busiest {{hours}}',

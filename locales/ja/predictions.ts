@@ -13,6 +13,7 @@ export const predictions = {
   nextMonth: '次の月',
   chartLabel: '時間帯別の予測',
   openCalendarHint: 'カレンダーを開きます',
+  offline: '今日の予測は、オンラインに戻ると表示されます。',
   loadFailed: '今日の予測を読み込めませんでした。',
   summary: {
     busiest: '混む時間 {{hours}}',
