@@ -1,27 +1,44 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeContext';
 import { hasPremium } from '@/lib/premium';
+import { SECOND_MS } from '@/lib/time';
 import { isClaimRefusal } from '@/stores/purchaseStore';
 
 import { useIsPremium } from './usePremium';
 import { useToast } from './useToast';
 
+/** A claim can also fail while the socket stays connected, as when the store's verification is down. */
+const CLAIM_RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
 function useClaimRetry(): void {
+  const { t } = useTranslation();
   const { clockStore, connectionStore, purchaseStore, sessionActions, sessionStore, runInBackground } = useRuntime();
-  const { showError } = useToast();
+  const { showToast, showError } = useToast();
   const isOnline = useStore(connectionStore, ({ status }) => status === 'online');
 
-  useEffect(() => {
-    async function handleError(error: unknown): Promise<void> {
+  const retryClaims = useEffectEvent(async (): Promise<void> => {
+    const { pendingClaims, submitClaims } = purchaseStore.getState();
+    if (!pendingClaims.some(({ userId }) => userId === sessionStore.getState().user?.id)) return;
+    try {
+      await submitClaims();
+      showToast({ type: 'success', message: t('premium.outcomes.activated') });
+    } catch (error) {
       if (!isClaimRefusal(error)) throw error;
       // A single-use token is also refused when it was granted and only the response was lost.
       await sessionActions.refreshUser();
       if (!hasPremium(sessionStore.getState().user, clockStore.getState().nowMs)) showError(error);
     }
-    if (isOnline) runInBackground(purchaseStore.getState().submitClaims().catch(handleError));
-  }, [isOnline, clockStore, purchaseStore, sessionActions, sessionStore, runInBackground, showError]);
+  });
+
+  useEffect(() => {
+    if (!isOnline) return;
+    runInBackground(retryClaims());
+    const retryTimer = setInterval(() => runInBackground(retryClaims()), CLAIM_RETRY_INTERVAL_MS);
+    return () => clearInterval(retryTimer);
+  }, [isOnline, runInBackground]);
 }
 
 function usePremiumInvalidation(): void {
@@ -35,7 +52,7 @@ function usePremiumInvalidation(): void {
   }, [isPremium, queryClient, runInBackground]);
 }
 
-/** Retries unconfirmed purchases on each connection, and refetches server data when premium begins or ends. */
+/** Retries unconfirmed purchases while online, and refetches server data when premium begins or ends. */
 export function usePremiumSync(): void {
   useClaimRetry();
   usePremiumInvalidation();

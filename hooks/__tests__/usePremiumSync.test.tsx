@@ -20,6 +20,8 @@ function renderOfflineWithClaim(type) {
   return { runtime, goOnline: () => act(async () => runtime.connectionStore.setState({ status: 'online' })) };
 }
 
+afterEach(() => jest.useRealTimers());
+
 it('sends a pending receipt when the connection returns', async () => {
   const { runtime, goOnline } = renderOfflineWithClaim('subscription');
   stubApi(runtime, 'createPurchase', createUser({ subscriptionActive: true }));
@@ -27,6 +29,18 @@ it('sends a pending receipt when the connection returns', async () => {
   await goOnline();
 
   expect(runtime.sessionStore.getState().user.subscriptionActive).toBe(true);
+});
+
+it('retries a receipt that failed while online, and announces premium', async () => {
+  jest.useFakeTimers();
+  const { runtime, goOnline } = renderOfflineWithClaim('subscription');
+  await goOnline();
+  stubApi(runtime, 'createPurchase', createUser({ subscriptionActive: true }));
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(runtime.purchaseStore.getState().pendingClaims).toEqual([]);
+  expect(runtime.toastStore.getState().toast).toMatchObject({ type: 'success' });
 });
 
 it('tells the member when a retried receipt is refused', async () => {
