@@ -9,6 +9,8 @@ import { formatDateTime } from '@/lib/time';
 import { useListQuery, type ListQuery } from './useListQuery';
 import { useToast } from './useToast';
 
+export type ContentReference = Pick<ReportQueueItem, 'targetType' | 'targetId'>;
+
 interface ModerationRequest {
   send: () => Promise<unknown>;
   successMessage: string;
@@ -16,7 +18,7 @@ interface ModerationRequest {
 
 interface ModerationActions {
   dismissReports: (item: ReportQueueItem) => void;
-  removeContent: (item: ReportQueueItem) => void;
+  removeContent: (content: ContentReference) => void;
   restrictUser: (user: Author, restriction: NewRestriction) => void;
   liftRestriction: (user: Author) => void;
   /** True until the lists show the outcome of the last action. */

@@ -11,6 +11,7 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { spacing } from '@/lib/theme';
 
 import { QueueSummary } from './QueueSummary';
+import { RemoveContentDialog } from './RemoveContentDialog';
 import { ReportedContent } from './ReportedContent';
 import { ReportList } from './ReportList';
 import { RestrictSheet } from './RestrictSheet';
@@ -42,15 +43,7 @@ export function QueueCard({ item, restrictions }: QueueCardProps): ReactElement 
   }
 
   function handleRemove(): void {
-    openOverlay(
-      <Dialog
-        title={t(`admin.remove.${targetType}.title`)}
-        message={t('admin.remove.message')}
-        confirmLabel={t(`admin.remove.${targetType}.label`)}
-        isDestructive
-        onConfirmPress={() => removeContent(item)}
-      />,
-    );
+    openOverlay(<RemoveContentDialog targetType={targetType} onConfirmPress={() => removeContent(item)} />);
   }
 
   function handleRestrict(user: Author): void {

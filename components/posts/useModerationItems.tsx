@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Author } from '@/api/generated';
+import { useAdminItems } from '@/components/admin/useAdminItems';
 import { Dialog } from '@/components/common/Dialog';
 import type { MenuItem } from '@/components/common/MenuSheet';
+import { useRuntime } from '@/context/RuntimeContext';
 import { useBlockActions } from '@/hooks/useBlockActions';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useRequireMember } from '@/hooks/useUser';
@@ -14,12 +16,17 @@ interface ModerationTarget {
   commentId?: string;
 }
 
-/** Returns the function that builds the Block and Report items for another member's post or comment. */
+/**
+ * Returns the function that builds the items for another member's post or comment: Block and Report, and for an
+ * administrator Restrict and Delete in place of Report.
+ */
 export function useModerationItems(): (target: ModerationTarget) => MenuItem[] {
   const { t } = useTranslation();
   const { openOverlay } = useOverlay();
   const { blockUser } = useBlockActions();
+  const { sessionStore } = useRuntime();
   const requireMember = useRequireMember();
+  const getAdminItems = useAdminItems();
 
   function confirmBlock(author: Author): void {
     openOverlay(
@@ -41,8 +48,11 @@ export function useModerationItems(): (target: ModerationTarget) => MenuItem[] {
       isDestructive: true,
       onPress: () => requireMember(() => router.navigate({ pathname: '/posts/[id]/report', params })),
     };
-    if (author === null) return [reportItem];
+    const isAdmin = sessionStore.getState().user?.role === 'admin';
+    const targetType = commentId === undefined ? 'post' : 'comment';
+    const items = isAdmin ? getAdminItems({ targetType, targetId: commentId ?? postId }, author) : [reportItem];
+    if (author === null) return items;
     const label = t('posts.block', { nickname: author.nickname });
-    return [{ icon: 'ban-outline', label, onPress: () => confirmBlock(author) }, reportItem];
+    return [{ icon: 'ban-outline', label, onPress: () => confirmBlock(author) }, ...items];
   };
 }
