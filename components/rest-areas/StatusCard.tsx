@@ -15,6 +15,7 @@ import { formatRelativeTime } from '@/lib/time';
 
 import { StatusConfirmation } from './StatusConfirmation';
 import { StatusHints } from './StatusHints';
+import { StatusNote } from './StatusNote';
 
 interface StatusCardProps {
   restArea: RestArea;
@@ -44,6 +45,7 @@ export function StatusCard({ restArea, onReportPress }: StatusCardProps): ReactE
           )}
         </View>
       </View>
+      <StatusNote restAreaId={id} />
       <Divider />
       {isCurrent && supportingReport ? (
         <StatusConfirmation

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { RestArea } from '@/api/generated';
+import type { Post, RestArea } from '@/api/generated';
+import { createPage } from '@/testing/chatFixtures';
 import { createFullRestArea, createPost, createRestArea, createUser, getMinutesAgo } from '@/testing/fixtures';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
 
@@ -60,4 +61,33 @@ it('suggests no alternative to a rest area that has space', async () => {
   await screen.findByText('Still crowded?');
 
   expect(screen.queryByText('Open nearby')).not.toBeOnTheScreen();
+});
+
+describe('the note behind the status', () => {
+  const notedReport = createPost({ kind: 'status', congestion: 'full', text: 'Police at the gate' });
+
+  async function renderWithPosts(posts: Post[]) {
+    const runtime = renderScreen(createFullRestArea(2));
+    await act(async () => runtime.postStore.getState().replaceRoom('daikoku', createPage(posts)));
+  }
+
+  it('is the newest report that has one', async () => {
+    const laterFields = { createdAt: getMinutesAgo(1) };
+    await renderWithPosts([
+      notedReport,
+      createPost({ ...laterFields, id: 'chat-message' }),
+      createPost({ ...laterFields, id: 'report-without-note', kind: 'status', congestion: 'full', text: '' }),
+    ]);
+
+    expect(screen.getByRole('button', { name: 'Police at the gate' })).toHaveTextContent(/Full · 5 min ago · Kenta/);
+  });
+
+  it.each([
+    ['no longer counts', { createdAt: getMinutesAgo(61) }],
+    ['is under review', { state: 'underReview', userId: createUser().id }],
+  ] as const)('is left out when its report %s', async (_description, overrides) => {
+    await renderWithPosts([{ ...notedReport, ...overrides }]);
+
+    expect(screen.queryByText('Police at the gate')).not.toBeOnTheScreen();
+  });
 });

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { openThread } from '@/components/posts/postNavigation';
+import { useNowSelector } from '@/hooks/useClock';
+import { useStatusNote } from '@/hooks/useStatusNote';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { getReportValue } from '@/lib/status';
+import { radii, spacing } from '@/lib/theme';
+import { formatRelativeTime } from '@/lib/time';
+
+interface StatusNoteProps {
+  restAreaId: string;
+}
+
+/** The reason behind the status in a driver's words, such as a queue or the police. It opens that report's thread. */
+export function StatusNote({ restAreaId }: StatusNoteProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const post = useStatusNote(restAreaId);
+  const age = useNowSelector((nowMs) => (post ? formatRelativeTime(post.createdAt, nowMs, t) : null));
+  const reportValue = post && getReportValue(post);
+  if (!post || !reportValue) return null;
+  return (
+    <Touchable onPress={() => openThread(post.id)} style={styles.note}>
+      <View style={styles.content}>
+        <Text numberOfLines={2}>{post.text}</Text>
+        <Text size="caption" tone="textSecondary" numberOfLines={1}>
+          {[t(`status.report.${reportValue}`), age, post.author?.nickname ?? t('common.deletedUser')].join(' · ')}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.background,
+  },
+  content: { flex: 1 },
+}));
