@@ -20,8 +20,8 @@ export function usePhotoUpload(): PhotoUpload {
   const [uploadProgress, setUploadProgress] = useState<number | null>(null);
   const lastUpload = useRef<{ uri: string; url: string } | null>(null);
 
-  async function getPhotoUrl(photo: LocalPhoto): Promise<string> {
-    if (lastUpload.current?.uri === photo.uri) return lastUpload.current.url;
+  async function createUpload(photo: LocalPhoto): Promise<string> {
+    lastUpload.current = null;
     setUploadProgress(0);
     try {
       const url = await uploadPhoto(api, await services.photos.createUploadBody(photo), setUploadProgress);
@@ -35,15 +35,16 @@ export function usePhotoUpload(): PhotoUpload {
   return {
     uploadProgress,
     async sendWithPhoto(photo, send) {
-      try {
-        const result = await send(photo && (await getPhotoUrl(photo)));
-        lastUpload.current = null;
-        return result;
-      } catch (error) {
-        // The upload has expired or is attached already, so the next attempt needs a new one.
-        if (hasErrorCode(error, 'INVALID_PHOTO')) lastUpload.current = null;
-        throw error;
+      if (photo === null) return send(null);
+      if (lastUpload.current?.uri === photo.uri) {
+        try {
+          return await send(lastUpload.current.url);
+        } catch (error) {
+          // An earlier upload that has expired or is attached already is replaced below.
+          if (!hasErrorCode(error, 'INVALID_PHOTO')) throw error;
+        }
       }
+      return send(await createUpload(photo));
     },
   };
 }

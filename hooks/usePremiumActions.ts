@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -9,6 +8,7 @@ import { formatDuration } from '@/lib/time';
 import { isClaimRefusal, type PremiumClaim } from '@/stores/purchaseStore';
 import type { Toast } from '@/stores/toastStore';
 
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useToast } from './useToast';
 import { useRequireMember, useUser } from './useUser';
 
@@ -86,7 +86,7 @@ export function usePremiumActions(): PremiumActions {
     return action === 'subscribe' ? buySubscription(user) : watchAd(user);
   }
 
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables } = useExclusiveMutation({
     mutationFn: performAction,
     onSuccess: (toast) => toast && showToast(toast),
     onError: (error) => showError(error),

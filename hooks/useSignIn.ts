@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import type { GoogleSignInResult } from '@/services/types';
 import { resolveLanguage } from '@/stores/settingsStore';
 
 import { useErrorMessage } from './useErrorMessage';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useNavigateBack } from './useNavigateBack';
 
 type SignInOutcome = 'newMember' | 'returningMember' | 'cancelled' | 'refused';
@@ -50,7 +50,7 @@ export function useSignIn(): SignInFlow {
     data: outcome,
     error,
     mutate,
-  } = useMutation({
+  } = useExclusiveMutation({
     async mutationFn(): Promise<SignInOutcome> {
       const result = await requestIdToken();
       if (result.type !== 'success') return result.type;

@@ -1,16 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { StatusReport } from '@/api/generated';
-import { useRuntime } from '@/context/RuntimeContext';
 import { getReportValue, type ReportValue } from '@/lib/status';
-import { formatDuration } from '@/lib/time';
 
-import { useNowSelector } from './useClock';
 import { usePostStatus } from './usePostStatus';
+import { useReportCooldown } from './useReportCooldown';
 import { useToast } from './useToast';
 import { useRequireMember } from './useUser';
 
@@ -23,12 +19,10 @@ interface StatusConfirmation {
 
 /** The one-tap answer to "Still full?", which repeats the value of `supportingReport`. */
 export function useStatusConfirmation(restAreaId: string, supportingReport: StatusReport): StatusConfirmation {
-  const { t } = useTranslation();
   const requireMember = useRequireMember();
   const { showToast } = useToast();
   const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
-  const endsAtMs = useStore(useRuntime().reportCooldownStore, (state) => state.endsAtMsByRestAreaId[restAreaId] ?? 0);
-  const cooldown = useNowSelector((nowMs) => (endsAtMs > nowMs ? formatDuration(endsAtMs - nowMs, t) : null));
+  const cooldown = useReportCooldown(restAreaId);
 
   // A repeated tap confirms the same report, so it reuses the key and counts as a retry.
   const attempt = useRef<{ reportedAt: string; idempotencyKey: string } | null>(null);

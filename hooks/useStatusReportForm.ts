@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,14 +8,18 @@ import { getTextError, TEXT_LIMITS } from '@/lib/text';
 import type { Draft, DraftContent } from '@/stores/draftStore';
 
 import { useDraft } from './useDraft';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useNavigateBack } from './useNavigateBack';
 import { usePhotoUpload } from './usePhotoUpload';
 import { usePostStatus } from './usePostStatus';
+import { useReportCooldown } from './useReportCooldown';
 
 interface StatusReportForm {
   content: DraftContent;
   noteError: string | undefined;
   submitError: string | null;
+  /** Says before anything is typed that a report would be refused, and for how long. */
+  cooldownMessage: string | null;
   /** True after a failure that sending the same draft again can overcome. */
   canRetry: boolean;
   isSubmitting: boolean;
@@ -33,6 +36,7 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
   const { content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, draftKey);
   const { uploadProgress, sendWithPhoto } = usePhotoUpload();
   const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
+  const cooldown = useReportCooldown(restAreaId);
   const [submitError, setSubmitError] = useState<string | null>(null);
 
   // The note and photo of an old draft are kept, but its status no longer describes the car park.
@@ -44,7 +48,7 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
     }
   }, [draftStore, userId, draftKey]);
 
-  const { isPending, error, mutate } = useMutation({
+  const { isIdle, isPending, error, mutate } = useExclusiveMutation({
     async mutationFn({ reportValue, text, photo, idempotencyKey }: Draft & { reportValue: ReportValue }) {
       await sendWithPhoto(photo, (photoUrl) => postStatus(reportValue, { text, photoUrl, idempotencyKey }));
       clearSentDraft(idempotencyKey);
@@ -68,6 +72,7 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
     content,
     noteError: getTextError(content.text, TEXT_LIMITS.statusNote, t),
     submitError,
+    cooldownMessage: cooldown !== null && isIdle ? t('statusReport.rateLimited', { wait: cooldown }) : null,
     canRetry: submitError !== null && error instanceof NetworkError,
     isSubmitting: isPending,
     uploadProgress,

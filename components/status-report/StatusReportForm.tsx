@@ -80,6 +80,7 @@ export function StatusReportForm({ userId, restArea }: StatusReportFormProps): R
       </ScrollContent>
       <Footer>
         <RestrictionNotice />
+        {form.cooldownMessage !== null && <Notice icon="time" message={form.cooldownMessage} />}
         {form.submitError !== null && !isRestricted && <Notice tone="danger" message={form.submitError} />}
         {/* The footer rides on the keyboard, and with the disclaimer it would cover the note on a small phone. */}
         {!isKeyboardVisible && <Disclaimer />}

@@ -41,3 +41,13 @@ it('resumes the action that the guest had started', async () => {
 
   await waitFor(() => expect(pendingAction).toHaveBeenCalledTimes(1));
 });
+
+it('signs in once on a double tap', async () => {
+  const runtime = renderScreen(SUCCESS);
+
+  pressGoogleButton();
+  pressGoogleButton();
+
+  await screen.findByText(/Can’t reach Aiteru/);
+  expect(runtime.api.signInWithGoogle).toHaveBeenCalledTimes(1);
+});

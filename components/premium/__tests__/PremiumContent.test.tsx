@@ -40,6 +40,15 @@ function pressButton(name) {
 }
 
 describe('subscribing', () => {
+  it('opens the store once on a double tap', async () => {
+    const { runtime, billing } = await renderPremium();
+    stubApi(runtime, 'createPurchase', subscriber);
+
+    await act(async () => [SUBSCRIBE, SUBSCRIBE].forEach(pressButton));
+
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
+  });
+
   it('activates the subscription with the receipt', async () => {
     const { runtime } = await renderPremium();
     const createPurchase = stubApi(runtime, 'createPurchase', subscriber);

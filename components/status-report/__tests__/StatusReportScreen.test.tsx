@@ -100,3 +100,29 @@ it.each([
 
   expect(screen.getByRole('button', { name: 'Post report' })).toBeDisabled();
 });
+
+it('gives the remaining wait as soon as it opens', () => {
+  const runtime = createTestRuntime({ user });
+  runtime.reportCooldownStore.getState().setCooldown('daikoku', runtime.clockStore.getState().nowMs + 240_000);
+
+  renderForm(runtime);
+
+  expect(screen.getByText('You can report here again in 4 min')).toBeOnTheScreen();
+});
+
+it('uploads the photo again when the upload of an earlier attempt has expired', async () => {
+  const runtime = createTestRuntime({ user });
+  runtime.draftStore.getState().updateDraft(user.id, 'status:daikoku', { photo: { uri: 'file:///photo.jpg' } });
+  stubApi(runtime, 'uploadMedia', { url: '/media/new' }).mockResolvedValueOnce({ data: { url: '/media/expired' } });
+  renderForm(runtime);
+  submitFullReport();
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  const createPostStub = stubApi(runtime, 'createPost', createPost()).mockRejectedValueOnce(
+    new RequestError({ code: 'INVALID_PHOTO', message: '' }),
+  );
+
+  fireEvent.press(retryButton);
+
+  await screen.findByText('Thanks! Your report is live.');
+  expect(createPostStub.mock.calls.map(([{ body }]) => body.photoUrl)).toEqual(['/media/expired', '/media/new']);
+});

@@ -1,0 +1,17 @@
+import { useMutation, useQueryClient, type UseMutationOptions, type UseMutationResult } from '@tanstack/react-query';
+import { useId } from 'react';
+
+/** A mutation whose `mutate` does nothing while an earlier call runs. A double tap arrives before `isPending` renders. */
+export function useExclusiveMutation<Data, Variables = void>(
+  options: UseMutationOptions<Data, Error, Variables>,
+): UseMutationResult<Data, Error, Variables> {
+  const queryClient = useQueryClient();
+  const mutationKey = [useId()];
+  const mutation = useMutation({ ...options, mutationKey });
+  return {
+    ...mutation,
+    mutate(...parameters) {
+      if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(...parameters);
+    },
+  };
+}
