@@ -71,6 +71,7 @@ export function createRuntime(services: AppServices): Runtime {
 
   function onSessionRejected(): void {
     runInBackground(sessionActions.expireSession());
+    sessionStore.setState({ isSessionRejected: true });
   }
 
   /** The post proves that its draft reached the server, even if the acknowledgement was lost. */

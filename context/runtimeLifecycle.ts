@@ -53,6 +53,11 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     sessionStore.subscribe(({ token }, previous) => {
       if (token !== previous.token) connectionStore.getState().reconnect();
     }),
+    // A follow of an inactive rest area is not listed, and leaves its free alert to the next follow.
+    restAreaStore.subscribe(({ restAreas }, previous) => {
+      if (restAreas?.length === previous.restAreas?.length) return;
+      runInBackground(runtime.queryClient.invalidateQueries({ queryKey: ['me', 'follows'] }));
+    }),
     connectionStore.subscribe(({ status }, previous) => {
       if (previous.status === 'online' && status === 'offline') handleConnectionLost(runtime);
     }),

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -15,9 +15,14 @@ export function usePost(postId: string): Post | undefined {
   return useStore(useRuntime().postStore, ({ postsById }) => postsById.get(postId));
 }
 
-/** Fetches a post into the store, for a screen that a link or Profile can open without its room. */
+/** Fetches a post into the store and keeps it live, for a screen that a link or Profile can open without its room. */
 export function usePostRequest(postId: string): UseQueryResult<string> {
   const { api, postSync } = useRuntime();
+  const restAreaId = usePost(postId)?.restAreaId;
+  useEffect(
+    () => (restAreaId === undefined ? undefined : postSync.subscribeToRoom(restAreaId)),
+    [postSync, restAreaId],
+  );
   return useQuery({
     queryKey: ['posts', postId],
     queryFn: async () => (await postSync.storeResponse(api.getPost({ path: { id: postId } }))).id,

@@ -13,6 +13,8 @@ export interface SessionState {
   token: string | null;
   /** Null for a guest. It is cached, so that a member stays signed in when the app starts offline. */
   user: User | null;
+  /** True from the server's rejection of the session until the user has been told. */
+  isSessionRejected: boolean;
   /** What a guest was doing when they were sent to Sign in. */
   pendingAction: (() => void) | null;
 }
@@ -22,7 +24,7 @@ export type SessionStore = PersistedStore<SessionState>;
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>()(
     persist(
-      (): SessionState => ({ token: null, user: null, pendingAction: null }),
+      (): SessionState => ({ token: null, user: null, isSessionRejected: false, pendingAction: null }),
       createPersistOptions({
         name: 'user',
         version: 1,

@@ -7,15 +7,20 @@ import { Header } from './Header';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
-export function NotFoundScreen(): ReactElement {
+interface NotFoundScreenProps {
+  title?: string;
+  message?: string;
+}
+
+export function NotFoundScreen({ title, message }: NotFoundScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('common.notFound.header')} hasBackButton />}>
       <ScrollContent>
         <EmptyState
           icon="return-down-back"
-          title={t('common.notFound.title')}
-          message={t('common.notFound.message')}
+          title={title ?? t('common.notFound.title')}
+          message={message ?? t('common.notFound.message')}
           action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
         />
       </ScrollContent>

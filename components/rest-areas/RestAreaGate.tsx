@@ -23,7 +23,8 @@ export function RestAreaGate({ screen: RestAreaScreen }: RestAreaGateProps): Rea
 
   if (state.status === 'ready') {
     const restArea = state.restAreas.find((candidate) => candidate.id === id);
-    return restArea ? <RestAreaScreen key={id} restArea={restArea} /> : <NotFoundScreen />;
+    if (restArea) return <RestAreaScreen key={id} restArea={restArea} />;
+    return <NotFoundScreen title={t('restAreas.unlisted.title')} message={t('restAreas.unlisted.message')} />;
   }
   return (
     <Screen header={<Header title={t('common.appName')} hasBackButton />}>

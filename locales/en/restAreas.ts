@@ -2,6 +2,7 @@ export const restAreas = {
   subtitleLive: 'Live · Tokyo rest areas',
   subtitle: 'Tokyo rest areas',
   empty: { title: 'No rest areas yet', message: 'They’ll appear here as soon as they’re added.', action: 'Refresh' },
+  unlisted: { title: 'This rest area isn’t listed', message: 'It was taken off the list, or the link is wrong.' },
   sort: {
     title: 'Sort by',
     button: 'Sort: {{mode}}',

@@ -4,7 +4,7 @@ export const premium = {
   plans: {
     free: {
       label: 'Aiteru プレミアム',
-      title: '空いている日に走ろう',
+      title: '空いている日をねらおう',
       description: '状況・チャット・今日の予測はずっと無料',
     },
     pass: { label: '24時間パス利用中', title: '残り{{duration}}', progress: 'パスの残り時間' },
@@ -35,7 +35,7 @@ export const premium = {
     unavailable: '現在、購入の復元はご利用いただけません。',
   },
   ad: {
-    action: '広告を見て24時間使う',
+    action: '広告を見て24時間無料',
     terms: '24時間に1回、すべての特典を無料で使えます。',
     nextToday: '次のパスは今日の{{time}}から受け取れます',
     nextTomorrow: '次のパスは明日の{{time}}から受け取れます',
@@ -47,6 +47,6 @@ export const premium = {
   outcomes: {
     activated: 'プレミアムが有効になりました。',
     alreadySubscribed: 'すでに定期購入中です。',
-    pending: 'この端末に保存しました。確認でき次第、プレミアムが始まります。',
+    pending: 'お手続きは完了しています。確認が取れ次第、プレミアムが始まります。',
   },
 };

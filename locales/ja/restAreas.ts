@@ -2,6 +2,7 @@ export const restAreas = {
   subtitleLive: '首都圏PAのライブ情報',
   subtitle: '首都圏のパーキングエリア',
   empty: { title: 'PAがまだありません', message: '登録されるとここに並びます。', action: '更新' },
+  unlisted: { title: 'このPAは掲載されていません', message: '掲載が終了したか、リンクが間違っています。' },
   sort: {
     title: '並べ替え',
     button: '並べ替え：{{mode}}',

@@ -5,7 +5,7 @@ export const statusReport = {
   openStateAlternative: '閉鎖・開放の報告はこちら',
   openStateQuestion: '開放されましたか？',
   congestionAlternative: '混み具合の報告はこちら',
-  closureHint: '閉鎖中と報告されています。解除できるのは「開放中」の報告だけです。',
+  closureHint: '現在は「閉鎖中」です。入れるようになっていたら「開放中」を選んでください。',
   levelHint: { empty: 'どこでも駐車可', normal: 'すぐ停められる', crowded: '残りわずか', full: '空きなし' },
   note: 'ひとこと（任意）',
   notePlaceholder: '入口の渋滞、パトカー、工事など',
