@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlay } from '@/hooks/useOverlay';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -31,6 +32,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const { closeOverlay } = useOverlay();
 
   function handleConfirm(): void {
@@ -39,29 +41,30 @@ export function Dialog({
   }
 
   return (
-    <View role="alertdialog" aria-label={title} style={styles.dialog}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Text role="heading" size="title" weight="bold">
-          {title}
-        </Text>
-        <Text tone="textSecondary">{message}</Text>
-        {children}
-        <View style={styles.actions}>
-          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={handleConfirm} />
-          <Button label={t('common.cancel')} variant="plain" size="compact" onPress={closeOverlay} />
-        </View>
-      </ScrollView>
+    <View style={[styles.position, { paddingBottom: bottom + spacing.xl }]}>
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <Text role="heading" size="title" weight="bold">
+            {title}
+          </Text>
+          <Text tone="textSecondary">{message}</Text>
+          {children}
+          <View style={styles.actions}>
+            <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={handleConfirm} />
+            <Button label={t('common.cancel')} variant="plain" size="compact" onPress={closeOverlay} />
+          </View>
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  position: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     flexShrink: 1,
     width: '88%',
     maxWidth: 380,
-    alignSelf: 'center',
-    marginVertical: 'auto',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.panel,

@@ -44,21 +44,23 @@ export function ListRow({
       style={styles.row}
     >
       {icon && <Icon name={icon} size={22} color={isDestructive ? colors.danger : colors.accent} />}
-      <View style={styles.labels}>
-        <Text weight="semibold" tone={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {description !== undefined && (
+      <View style={styles.content}>
+        <View style={styles.labels}>
+          <Text weight="semibold" tone={isDestructive ? 'danger' : 'text'}>
+            {label}
+          </Text>
+          {description !== undefined && (
+            <Text size="small" tone="textSecondary">
+              {description}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
           <Text size="small" tone="textSecondary">
-            {description}
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text size="small" tone="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
       {isRadio && (
         <Icon
@@ -73,6 +75,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  labels: { flex: 1 },
-  value: { maxWidth: '40%' },
+  // A value that does not fit beside the label moves beneath it.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

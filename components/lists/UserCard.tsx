@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Author } from '@/api/generated';
 import { Avatar } from '@/components/common/Avatar';
@@ -7,6 +7,9 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/lib/theme';
+
+/** Where the name would be narrower than this at font scale 1, the action moves beneath it. */
+const MIN_LABEL_WIDTH = 100;
 
 interface UserCardProps {
   user: Author;
@@ -16,10 +19,11 @@ interface UserCardProps {
 
 /** A member in a list, with one action. */
 export function UserCard({ user, description, action }: UserCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <Avatar user={user} size={44} />
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text weight="bold">{user.nickname}</Text>
         {description !== undefined && (
           <Text size="small" tone="textSecondary">
@@ -33,7 +37,13 @@ export function UserCard({ user, description, action }: UserCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  labels: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    padding: spacing.md,
+  },
+  labels: { flexGrow: 1 },
   action: { minWidth: 72 },
 });
