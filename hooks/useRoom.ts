@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { NetworkError } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
-import { getPosts } from '@/stores/postStore';
 
 import { useIsOffline } from './useConnection';
 import { useIsPostShown } from './usePost';
@@ -14,7 +13,7 @@ const OFFLINE_ERROR = new NetworkError('the socket is offline and the room is no
 
 export interface ReadyRoom {
   status: 'ready';
-  /** The posts that this user sees, oldest first. The array changes only when a post joins or leaves it. */
+  /** The posts that this user sees, oldest first. A like or an edit leaves the array identical. */
   postIds: string[];
   hasOlder: boolean;
   isLoadingOlder: boolean;
@@ -26,21 +25,33 @@ export interface ReadyRoom {
 
 type RoomState = { status: 'loading' } | { status: 'error'; error: unknown; retry: () => void } | ReadyRoom;
 
+/** It selects the few excluded ids, because comparing every shown id on each store change is slow in a long chat. */
+function useShownPostIds(restAreaId: string): string[] {
+  const { postStore } = useRuntime();
+  const isPostShown = useIsPostShown();
+  const postIds = useStore(postStore, ({ rooms }) => rooms[restAreaId]?.postIds);
+  const excludedIds = useStore(
+    postStore,
+    useShallow(({ postsById }) =>
+      postIds?.filter((postId) => {
+        const post = postsById.get(postId);
+        return !post || !isPostShown(post);
+      }),
+    ),
+  );
+  return useMemo(() => {
+    const excludedIdSet = new Set(excludedIds);
+    return postIds?.filter((postId) => !excludedIdSet.has(postId)) ?? [];
+  }, [postIds, excludedIds]);
+}
+
 /** A rest area's chat, live for as long as the caller is mounted. */
 export function useRoom(restAreaId: string): RoomState {
   const { postStore, postSync, connectionStore, runInBackground } = useRuntime();
   const isOffline = useIsOffline();
-  const isPostShown = useIsPostShown();
   const hasOlder = useStore(postStore, ({ rooms }) => rooms[restAreaId]?.hasOlder);
   const syncError = useStore(postStore, ({ syncErrors }) => syncErrors[restAreaId] ?? null);
-  const postIds = useStore(
-    postStore,
-    useShallow((state) =>
-      getPosts(state, state.rooms[restAreaId]?.postIds ?? [])
-        .filter(isPostShown)
-        .map(({ id }) => id),
-    ),
-  );
+  const postIds = useShownPostIds(restAreaId);
   const olderPage = useMutation({ mutationFn: () => postSync.loadOlderPosts(restAreaId) });
 
   useEffect(() => postSync.subscribeToRoom(restAreaId), [postSync, restAreaId]);
