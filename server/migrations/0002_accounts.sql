@@ -50,11 +50,15 @@ CREATE INDEX blocks_blocked_user_idx ON blocks (blocked_user_id);
 
 -- One row per rate-limited action of a member.
 CREATE TABLE quota_uses (
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  -- Replaces user_id when the account is deleted, until the use expires or the same Google subject signs up again.
+  subject_hash bytea,
   quota_name text NOT NULL,
-  used_at timestamptz(3) NOT NULL
+  used_at timestamptz(3) NOT NULL,
+  CHECK (num_nonnulls(user_id, subject_hash) = 1)
 );
 CREATE INDEX quota_uses_user_idx ON quota_uses (user_id, quota_name, used_at);
+CREATE INDEX quota_uses_subject_idx ON quota_uses (subject_hash) WHERE subject_hash IS NOT NULL;
 
 CREATE TABLE media (
   id uuid PRIMARY KEY,

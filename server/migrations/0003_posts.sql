@@ -24,6 +24,7 @@ CREATE INDEX posts_page_idx ON posts (rest_area_id, created_at);
 CREATE INDEX posts_sync_idx ON posts (rest_area_id, updated_at);
 CREATE INDEX posts_user_idx ON posts (user_id, created_at);
 CREATE INDEX posts_status_idx ON posts (rest_area_id, created_at) WHERE kind = 'status' AND state = 'visible';
+CREATE INDEX posts_closure_idx ON posts (rest_area_id, created_at) WHERE open_state = 'closed' AND state = 'visible';
 CREATE INDEX posts_photo_strip_idx ON posts (rest_area_id, created_at) WHERE photo_id IS NOT NULL AND state = 'visible';
 CREATE INDEX posts_photo_idx ON posts (photo_id) WHERE photo_id IS NOT NULL;
 

@@ -10,8 +10,5 @@ CREATE TABLE weekday_forecasts (
   PRIMARY KEY (rest_area_id, weekday)
 );
 
-CREATE INDEX posts_closure_idx ON posts (rest_area_id, created_at) WHERE open_state = 'closed' AND state = 'visible';
-
 -- Down Migration
-DROP INDEX posts_closure_idx;
 DROP TABLE weekday_forecasts;

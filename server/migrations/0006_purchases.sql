@@ -8,7 +8,7 @@ CREATE TABLE purchases (
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL,
   is_refunded boolean NOT NULL DEFAULT false,
-  -- Kept to ask the store about renewals and refunds.
+  -- Kept to verify renewals and refunds with the store.
   receipt text CHECK ((receipt IS NOT NULL) = (type = 'subscription')),
   next_verification_at timestamptz(3),
   PRIMARY KEY (type, provider_ref)
