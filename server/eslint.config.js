@@ -26,7 +26,11 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            { target: './src', from: ['./dev', './tests', './bench'], message: 'Production code stands alone.' },
+            {
+              target: './src',
+              from: ['./dev', './tests', './bench'],
+              message: 'Production code imports only from src/.',
+            },
             { target: './dev', from: ['./tests', './bench'], message: 'The dev entry does not use test code.' },
             { target: '.', from: '..', except: [import.meta.dirname], message: 'The server does not import the app.' },
           ],

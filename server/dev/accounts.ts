@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saveRole } from '../src/moderation/user-queries.js';
+import { updateRole } from '../src/moderation/user-queries.js';
 import { createPurchase } from '../src/premium/subscription-service.js';
 import type { Services } from '../src/services.js';
 import { restoreFromDeletedAccount } from '../src/users/deletion-queries.js';
@@ -21,7 +21,7 @@ async function ensureAccount({ db, clock }: Services, googleSubject: string, nic
 /** Creates the test accounts that differ from a new member. Any other `dev:<name>` signs up at its first sign-in. */
 export async function ensureDevAccounts(services: Services): Promise<void> {
   const adminId = await ensureAccount(services, 'dev:admin', 'Admin');
-  await services.db.runTransaction((tx) => saveRole(tx, adminId, 'admin'));
+  await services.db.runTransaction((tx) => updateRole(tx, adminId, 'admin'));
 
   const subscriberId = await ensureAccount(services, 'dev:premium', 'Premium');
   await createPurchase(services, subscriberId, { receipt: AUTO_RENEWING_RECEIPT, isRestore: true });

@@ -15,8 +15,8 @@ import type { FakePushGateway } from './fake-push-gateway.js';
 const MAX_ADVANCE_SECONDS = (3650 * DAY_MS) / SECOND_MS;
 const clockRequestSchema = z.object({ advanceSeconds: z.number().min(0).max(MAX_ADVANCE_SECONDS) });
 
-/** The stand-ins that the /dev routes control or inspect. */
-export interface DevControls {
+/** The fakes that the /dev routes control or inspect. */
+interface DevControls {
   clock: AdjustableClock;
   pushGateway: FakePushGateway;
 }

@@ -33,7 +33,7 @@ export async function assertNoRealAccounts(databaseUrl: string): Promise<void> {
   }
 }
 
-export async function getLatestChangeTime(db: Queryable): Promise<Date> {
+export async function selectLatestChangeTime(db: Queryable): Promise<Date> {
   return getOnlyRow(await db.query<{ time: Date }>('SELECT max(last_changed_at) AS time FROM rest_areas')).time;
 }
 

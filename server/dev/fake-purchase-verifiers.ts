@@ -8,7 +8,7 @@ const BILLING_PERIOD_MS = 30 * DAY_MS;
 /** A subscription that starts a new period whenever it is verified. */
 export const AUTO_RENEWING_RECEIPT = 'dev-receipt:auto-renewing';
 
-export interface FakeReceiptVerifier extends Verifier<Subscription> {
+interface FakeReceiptVerifier extends Verifier<Subscription> {
   /** Starts a new period now. */
   renew(receipt: string): void;
   refund(receipt: string): void;

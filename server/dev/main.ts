@@ -16,7 +16,7 @@ import {
   assertNoRealAccounts,
   createDatabaseIfMissing,
   DEFAULT_DATABASE_URL,
-  getLatestChangeTime,
+  selectLatestChangeTime,
 } from './database.js';
 import { createFakeIdTokenVerifier } from './fake-id-token-verifier.js';
 import { createFakeReceiptVerifier, createFakeRewardVerifier } from './fake-purchase-verifiers.js';
@@ -48,7 +48,7 @@ await runEntryPoint(async () => {
     rewardVerifier: createFakeRewardVerifier(),
   });
   // An earlier run may have advanced its clock, and the stored posts must not lie in the future.
-  clock.advance(Math.max(0, (await getLatestChangeTime(services.db)).getTime() - Date.now()));
+  clock.advance(Math.max(0, (await selectLatestChangeTime(services.db)).getTime() - Date.now()));
   await ensureDevAccounts(services);
   if (config.SEED_SAMPLE_DATA) await seedSampleData(services);
 

@@ -34,9 +34,9 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SHUTDOWN_TIMEOUT_MS: timeoutSchema.default(20_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  /** The reverse proxies whose X-Forwarded-For header is believed. */
+  /** The reverse proxies whose X-Forwarded-For header is trusted. */
   TRUSTED_PROXIES: listSchema.refine(isAddressList, 'must list IP addresses or CIDR ranges').default([]),
-  /** Generous, because a mobile carrier puts many subscribers behind one address. */
+  /** High, because a mobile carrier puts many subscribers behind one address. */
   ADDRESS_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(30_000),
 });
 

@@ -15,7 +15,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 const LISTEN_BACKLOG = 16_384;
 const IDLE_CHECK_INTERVAL_MS = 20;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests and socket events in flight. The database stays open. */
   stop(): Promise<void>;
@@ -52,7 +52,7 @@ export async function startServer(services: Services, app: App = createApp(servi
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      // The other half is left for the handlers of the connections that had to be closed.
+      // The second half of the timeout is for the handlers that still run after their connections are destroyed.
       const timeoutMs = services.config.SHUTDOWN_TIMEOUT_MS / 2;
       await Promise.all([closeHttpServer(httpServer, connections, timeoutMs), realtime.stop()]);
     },

@@ -12,7 +12,7 @@ import type { Reward, Subscription, Verifier } from './premium/verifiers.js';
 import { createRestAreaCache, type RestAreaCache } from './rest-areas/cache.js';
 import { selectLastChangeTimes } from './rest-areas/change-queries.js';
 
-/** What each entry point chooses: real adapters in production, stand-ins in development and tests. */
+/** Supplied by each entry point: real adapters in production, fakes in development and tests. */
 export interface Adapters {
   clock: Clock;
   logger: Logger;

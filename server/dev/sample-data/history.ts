@@ -6,13 +6,13 @@ import type { Congestion, OpenState } from '../../src/rest-areas/schemas.js';
 import { REGULAR_MEMBERS, SAMPLE_MEMBERS, type MemberKey } from './members.js';
 import { createRandom, type Random } from './random.js';
 
-/** The last hours belong to the recent posts, which set the current statuses. */
+/** The history ends this long ago, so that only the recent posts determine the current statuses. */
 const HISTORY_GAP_MS = 3.5 * HOUR_MS;
 const CLOSURE_DURATION_MS = 4 * HOUR_MS;
 const [SUNDAY, FRIDAY, SATURDAY] = [0, 5, 6];
 const LEVELS: Congestion[] = ['empty', 'normal', 'crowded', 'full'];
 
-export interface HistoricalReport {
+interface HistoricalReport {
   restAreaId: string;
   author: MemberKey;
   status: Congestion | OpenState;
@@ -81,9 +81,9 @@ function getUsualLevels(pattern: WeeklyPattern, date: string): number[] {
   return Array.from(weekendLevels[weekday] ?? pattern.weekday, Number);
 }
 
-function observeCongestion(pattern: WeeklyPattern, date: string, random: Random): Observation[] {
+function generateCongestionReports(pattern: WeeklyPattern, date: string, random: Random): Observation[] {
   return getUsualLevels(pattern, date).flatMap((usualLevel, hour) => {
-    if (!random.drawChance(0.65 + 0.1 * usualLevel)) return [];
+    if (!random.pickBoolean(0.65 + 0.1 * usualLevel)) return [];
     const status = LEVELS[Math.round(usualLevel + random.pickNumber(-0.65, 0.65))];
     const createdAt = addMilliseconds(getJapanInstant(date, hour * 60), random.pickNumber(0, HOUR_MS));
     return status ? [{ status, createdAt }] : [];
@@ -91,7 +91,7 @@ function observeCongestion(pattern: WeeklyPattern, date: string, random: Random)
 }
 
 /** Returns the Closed and the Open report of the closure on `date`, if there is one. */
-function observeClosure(restAreaId: string, date: string, random: Random): Observation[] {
+function generateClosureReports(restAreaId: string, date: string, random: Random): Observation[] {
   const closure = CLOSURES.find((entry) => entry.restAreaId === restAreaId && entry.weekday === getWeekday(date));
   const weekIndex = Math.floor(Date.parse(date) / (7 * DAY_MS));
   // Multiplying by 3 permutes the 8 weeks, so that the closed ones are not consecutive.
@@ -106,13 +106,16 @@ function observeClosure(restAreaId: string, date: string, random: Random): Obser
 }
 
 /** The same rest area and date always give the same reports. */
-function generateDay(restAreaId: string, pattern: WeeklyPattern, date: string): HistoricalReport[] {
+function generateReportsOfDay(restAreaId: string, pattern: WeeklyPattern, date: string): HistoricalReport[] {
   const random = createRandom(`${restAreaId}:${date}`);
-  const observations = [...observeCongestion(pattern, date, random), ...observeClosure(restAreaId, date, random)];
+  const observations = [
+    ...generateCongestionReports(pattern, date, random),
+    ...generateClosureReports(restAreaId, date, random),
+  ];
   return observations.map((observation) => {
     const author = random.pickItem(REGULAR_MEMBERS);
     const notes = NOTES[observation.status][SAMPLE_MEMBERS[author].language];
-    return { ...observation, restAreaId, author, text: random.drawChance(0.4) ? random.pickItem(notes) : '' };
+    return { ...observation, restAreaId, author, text: random.pickBoolean(0.4) ? random.pickItem(notes) : '' };
   });
 }
 
@@ -122,6 +125,6 @@ export function generateHistory(now: Date): HistoricalReport[] {
   const dates = Array.from({ length: 7 * HISTORY_WEEK_COUNT + 2 }, (_, index) => addDays(today, -index));
   const historyEnd = addMilliseconds(now, -HISTORY_GAP_MS);
   return Object.entries(PATTERNS)
-    .flatMap(([restAreaId, pattern]) => dates.flatMap((date) => generateDay(restAreaId, pattern, date)))
+    .flatMap(([restAreaId, pattern]) => dates.flatMap((date) => generateReportsOfDay(restAreaId, pattern, date)))
     .filter(({ createdAt }) => createdAt < historyEnd);
 }

@@ -22,7 +22,7 @@ export const SAMPLE_MEMBERS = {
 export type MemberKey = keyof typeof SAMPLE_MEMBERS;
 export type MemberIds = Record<MemberKey, string>;
 
-/** They write the history and give the likes. Mio and Kenta stay out, so that their own lists are short. */
+/** The authors of the history and of the likes. Mio and Kenta are excluded, so that their own lists are short. */
 export const REGULAR_MEMBERS: MemberKey[] = [
   'alex',
   'haru',

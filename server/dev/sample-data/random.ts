@@ -4,7 +4,7 @@ export interface Random {
   /** A number in [min, max). */
   pickNumber(min: number, max: number): number;
   pickItem<Item>(items: readonly Item[]): Item;
-  drawChance(probability: number): boolean;
+  pickBoolean(probability: number): boolean;
 }
 
 /** The same `seed` gives the same sequence, so the sample data is reproducible. */
@@ -21,6 +21,6 @@ export function createRandom(seed: string): Random {
   return {
     pickNumber,
     pickItem: <Item>(items: readonly Item[]) => items[Math.floor(pickNumber(0, items.length))] as Item,
-    drawChance: (probability) => pickNumber(0, 1) < probability,
+    pickBoolean: (probability) => pickNumber(0, 1) < probability,
   };
 }

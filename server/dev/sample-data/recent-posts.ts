@@ -15,27 +15,27 @@ export interface RecentPost {
   reports?: [reporter: MemberKey, reason: ReportReason, note?: string][];
 }
 
-const HOUR = 60;
+const HOUR_MINUTES = 60;
 
 /** Oldest first. The texts suit any time of day. Oi westbound has no posts at all, to show the empty states. */
 export const RECENT_POSTS: Record<string, RecentPost[]> = {
   daikoku: [
     {
-      minutesAgo: 29 * HOUR,
+      minutesAgo: 29 * HOUR_MINUTES,
       author: 'haru',
       text: 'ベイブリッジがきれいに見えます',
       photo: { backdrop: 'cableStayedBridge', occupancy: 0.5 },
       likeCount: 9,
     },
     {
-      minutesAgo: 18 * HOUR,
+      minutesAgo: 18 * HOUR_MINUTES,
       author: 'mio',
       text: 'Worth the drive, every time.',
       photo: { backdrop: 'junction', occupancy: 0.85 },
       likeCount: 10,
     },
     {
-      minutesAgo: 5 * HOUR,
+      minutesAgo: 5 * HOUR_MINUTES,
       author: 'kenta',
       status: 'normal',
       text: '奥のほうはまだ余裕あります',
@@ -109,7 +109,7 @@ export const RECENT_POSTS: Record<string, RecentPost[]> = {
   ],
   umihotaru: [
     {
-      minutesAgo: 22 * HOUR,
+      minutesAgo: 22 * HOUR_MINUTES,
       author: 'kenta',
       text: '富士山が見えました🗻',
       photo: { backdrop: 'bay', occupancy: 0.45 },
@@ -138,7 +138,7 @@ export const RECENT_POSTS: Record<string, RecentPost[]> = {
   ],
   'tatsumi-1': [
     {
-      minutesAgo: 20 * HOUR,
+      minutesAgo: 20 * HOUR_MINUTES,
       author: 'sho',
       text: 'ここからの景色がいちばん好き',
       photo: { backdrop: 'skyline', occupancy: 0.7 },
@@ -163,7 +163,7 @@ export const RECENT_POSTS: Record<string, RecentPost[]> = {
   ],
   'tatsumi-2': [
     {
-      minutesAgo: 9 * HOUR,
+      minutesAgo: 9 * HOUR_MINUTES,
       author: 'yuki',
       text: 'Quiet spot for a coffee.',
       photo: { backdrop: 'skyline', occupancy: 0.35 },
@@ -206,7 +206,7 @@ export const RECENT_POSTS: Record<string, RecentPost[]> = {
   ],
   'oi-eastbound': [
     {
-      minutesAgo: 6 * HOUR,
+      minutesAgo: 6 * HOUR_MINUTES,
       author: 'leo',
       text: 'Short break before the tunnel.',
       photo: { backdrop: 'cableStayedBridge', occupancy: 0.4 },
@@ -227,7 +227,7 @@ export const RECENT_POSTS: Record<string, RecentPost[]> = {
   ],
   'heiwajima-outbound': [
     {
-      minutesAgo: 14 * HOUR,
+      minutesAgo: 14 * HOUR_MINUTES,
       author: 'nana',
       text: '羽田に行く前にひと休み',
       photo: { backdrop: 'suspensionBridge', occupancy: 0.3 },

@@ -7,7 +7,7 @@ import { insertMedia } from '../../src/media/queries.js';
 import { insertReport } from '../../src/moderation/report-queries.js';
 import { AUTO_HIDE_REPORTER_COUNT } from '../../src/moderation/report-service.js';
 import { upsertFollow } from '../../src/notifications/settings-queries.js';
-import { insertHide, insertLike, setReviewState, setUpdatedAt } from '../../src/posts/write-queries.js';
+import { insertHide, insertLike, updateReviewState, updateChangeTimestamps } from '../../src/posts/write-queries.js';
 import { generatePredictions } from '../../src/predictions/service.js';
 import { lockAllRestAreas, reserveChangeTimestamps } from '../../src/rest-areas/change-queries.js';
 import { refreshRestArea } from '../../src/rest-areas/changes.js';
@@ -69,7 +69,7 @@ async function seedReactions({ tx, memberIds }: SeedContext, post: SeededPost): 
     await insertReport(tx, content, { reporterId: memberIds[reporter], reason, note, createdAt: getReplyTime(index) });
     await insertHide(tx, memberIds[reporter], postId);
   }
-  if (reports.length >= AUTO_HIDE_REPORTER_COUNT) await setReviewState(tx, postId, 'underReview');
+  if (reports.length >= AUTO_HIDE_REPORTER_COUNT) await updateReviewState(tx, postId, 'underReview');
 }
 
 async function seedRecentPosts(
@@ -94,7 +94,7 @@ async function seedRecentPosts(
 
   // New change timestamps carry the posts to an app that has cached an earlier run.
   const changedAt = await reserveChangeTimestamps(tx, restAreaId, now, posts.length);
-  await setUpdatedAt(
+  await updateChangeTimestamps(
     tx,
     posts.map(({ id }) => id),
     changedAt,

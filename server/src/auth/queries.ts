@@ -31,7 +31,7 @@ export async function selectSessions(db: Queryable, tokenHashes: string[], now: 
   return new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
 }
 
-export async function listExistingSessionIds(db: Queryable, sessionIds: string[]): Promise<string[]> {
+export async function selectExistingSessionIds(db: Queryable, sessionIds: string[]): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>('SELECT id FROM sessions WHERE id = ANY($1)', [sessionIds]);
   return rows.map(({ id }) => id);
 }

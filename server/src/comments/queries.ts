@@ -2,14 +2,14 @@ import { PAGE_SIZE, toPage, type Page } from '../common/pagination.js';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/database.js';
 import type { PostReference } from '../posts/post.js';
 import { POST_REFERENCE_COLUMNS } from '../posts/write-queries.js';
-import { selectAuthor } from '../users/queries.js';
+import { buildAuthorSql } from '../users/queries.js';
 import type { CommentRecord, CommentReference } from './comment.js';
 import type { NewComment } from './schemas.js';
 
 const SELECT_COMMENTS = `
   SELECT c.id, c.post_id AS "postId", p.rest_area_id AS "restAreaId",
     json_build_object('state', p.state, 'userId', p.user_id) AS post,
-    c.user_id AS "userId", ${selectAuthor('c.user_id')} AS author, c.text, c.state,
+    c.user_id AS "userId", ${buildAuthorSql('c.user_id')} AS author, c.text, c.state,
     c.idempotency_key AS "idempotencyKey", c.created_at AS "createdAt"
   FROM comments c JOIN posts p ON p.id = c.post_id`;
 

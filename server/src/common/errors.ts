@@ -32,7 +32,7 @@ const HTTP_STATUS_BY_CODE = {
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_CODE;
 
-export const errorCodeSchema = z.enum(Object.keys(HTTP_STATUS_BY_CODE) as ErrorCode[]).openapi('ErrorCode');
+const errorCodeSchema = z.enum(Object.keys(HTTP_STATUS_BY_CODE) as ErrorCode[]).openapi('ErrorCode');
 
 export const errorFields = {
   code: errorCodeSchema,
@@ -45,8 +45,8 @@ export const errorFields = {
 
 export const apiErrorSchema = z.object(errorFields).openapi('ApiError');
 
-export type ErrorBody = z.infer<typeof apiErrorSchema>;
-export type ErrorDetails = Omit<ErrorBody, 'code' | 'message'>;
+type ErrorBody = z.infer<typeof apiErrorSchema>;
+type ErrorDetails = Omit<ErrorBody, 'code' | 'message'>;
 
 /** A failure that is reported to the client, as an HTTP response or as a socket acknowledgement. */
 export class ApiError extends Error {

@@ -2,7 +2,7 @@ import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 
 
 export type { Logger };
 
-/** Keeps only fields without user data: a PostgreSQL error's `detail`, for one, contains the failing row. */
+/** Keeps only fields without user data: a PostgreSQL error's `detail`, for example, contains the failing row. */
 function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { message: String(error) };
   return {

@@ -13,7 +13,7 @@ export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
   }
 }
 
-/** From the signal on, the process has `timeoutMs` to end by itself. A hung database would otherwise keep it alive. */
+/** From the signal on, the process has `timeoutMs` to exit. An unresponsive database would otherwise block the exit. */
 export async function waitForShutdownSignal(logger: Logger, timeoutMs: number): Promise<void> {
   // The listeners stay registered, so that a repeated signal does not interrupt the shutdown.
   const signal = await new Promise<NodeJS.Signals>((resolve) => {

@@ -1,12 +1,12 @@
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { createRateLimitError } from './errors.js';
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Rejects with RATE_LIMITED once `key` has used up the current window. */
   consume(key: string): Promise<void>;
 }
 
-/** A fixed-window limit within one process, against floods. Members' limits are quotas, which are kept in SQL. */
+/** A fixed-window limit within one process. Per-member limits are quotas, which are kept in SQL. */
 export function createRateLimiter(limit: number, windowSeconds: number, unit: string): RateLimiter {
   const limiter = new RateLimiterMemory({ points: limit, duration: windowSeconds });
   return {

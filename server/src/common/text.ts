@@ -11,7 +11,7 @@ interface TextLimits {
 }
 
 /** Trims whitespace, and reduces text without a visible character to the empty string. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return BLANK_PATTERN.test(text) ? '' : text.trim();
 }
 

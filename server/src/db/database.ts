@@ -47,7 +47,7 @@ function throwQueryError(error: unknown): never {
 export function createDatabase(config: DatabaseConfig, logger: Logger): Database {
   const pool = createPool(config, logger);
 
-  async function withClient<Result>(work: (client: Queryable) => Promise<Result>): Promise<Result> {
+  async function withPooledClient<Result>(work: (client: Queryable) => Promise<Result>): Promise<Result> {
     const client = await pool.connect().catch(throwUnavailable);
     let isBroken = false;
     const query: Queryable['query'] = async (sql, values) => {
@@ -67,7 +67,7 @@ export function createDatabase(config: DatabaseConfig, logger: Logger): Database
   }
 
   function attemptTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    return withClient(async (client) => {
+    return withPooledClient(async (client) => {
       const commitCallbacks: (() => void)[] = [];
       await client.query('BEGIN');
       try {
@@ -97,7 +97,7 @@ export function createDatabase(config: DatabaseConfig, logger: Logger): Database
   }
 
   return {
-    query: (sql, values) => withClient((client) => client.query(sql, values)),
+    query: (sql, values) => withPooledClient((client) => client.query(sql, values)),
     runTransaction,
     close: () => pool.end(),
   };

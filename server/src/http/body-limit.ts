@@ -15,7 +15,7 @@ function createBodyLimit(maxSize: number): MiddlewareHandler {
 }
 
 const limitJsonBody = createBodyLimit(MAX_PAYLOAD_BYTES);
-// Leaves room for the multipart framing. The size of the file itself is checked after parsing.
+// Allows for the multipart framing. The size of the file itself is checked after parsing.
 const limitUploadBody = createBodyLimit(MAX_PHOTO_BYTES + MAX_PAYLOAD_BYTES);
 
 export const limitBody: MiddlewareHandler = (c, next) =>

@@ -14,7 +14,7 @@ function convertHttpException({ status, message }: HTTPException): ApiError {
   return new ApiError(status === 415 ? 'UNSUPPORTED_MEDIA_TYPE' : 'VALIDATION_FAILED', message);
 }
 
-/** Returns whether the body has ended. A client that is cut off while writing gets EPIPE in place of the response. */
+/** Returns whether the body has ended. If the connection closes during its write, a client gets EPIPE and no response. */
 async function discardUnreadBody(request: IncomingMessage): Promise<boolean> {
   request.removeAllListeners('data').resume();
   const [result] = await Promise.allSettled([finished(request, { signal: AbortSignal.timeout(DISCARD_TIMEOUT_MS) })]);

@@ -9,7 +9,7 @@ export interface AppEnv {
   Variables: { services: Services; viewer: Viewer | null };
 }
 
-export type Router = OpenAPIHono<AppEnv>;
+type Router = OpenAPIHono<AppEnv>;
 
 export function createRouter(): Router {
   return new OpenAPIHono<AppEnv>({

@@ -10,7 +10,7 @@ import { createWorkerLogger } from './worker-logger.js';
 const CONCURRENCY = 4;
 const RESTART_DELAY_MS = SECOND_MS;
 
-export interface Worker {
+interface Worker {
   /** Waits for the jobs that are running. */
   stop(): Promise<void>;
 }
@@ -25,7 +25,7 @@ export function createRunnerOptions(services: Services): RunnerOptions {
 }
 
 async function runQueue(services: Services, pgPool: pg.Pool, signal: AbortSignal): Promise<void> {
-  // Occurrences missed during downtime collapse into one run, through the job key.
+  // Occurrences missed during downtime are merged into one run, through the job key.
   const cronItems = jobs.flatMap(({ name, cron }) =>
     cron ? [{ task: name, match: cron, options: { backfillPeriod: DAY_MS, jobKey: `cron:${name}` } }] : [],
   );
@@ -53,7 +53,7 @@ async function runQueue(services: Services, pgPool: pg.Pool, signal: AbortSignal
 /** Runs queued, cron and interval jobs. The queue's runner exits on some database failures, and is then restarted. */
 export function startWorker(services: Services): Worker {
   const { config, logger } = services;
-  // graphile-worker returns a connection to the pool even after a timeout, so only its age removes a dead one.
+  // graphile-worker returns a connection to the pool even after a timeout, so only its maximum lifetime removes a broken one.
   const maxLifetimeSeconds = (2 * config.DATABASE_TIMEOUT_MS) / SECOND_MS;
   const pgPool = createPool(config, logger, { max: CONCURRENCY, maxLifetimeSeconds });
   const controller = new AbortController();

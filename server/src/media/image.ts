@@ -6,7 +6,7 @@ export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 const MAX_INPUT_PIXELS = 50_000_000;
 const LONG_EDGE_PIXELS: Record<MediaSize, number> = { full: 1600, thumbnail: 480 };
 
-// Leaves libvips only these decoders, so that the parsers of other formats never see an upload.
+// Enables only these libvips decoders, so that no parser of another format receives an upload.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
 sharp.cache(false);

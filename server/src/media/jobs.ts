@@ -1,7 +1,7 @@
 import { addMilliseconds } from '../common/time.js';
 import type { Job } from '../jobs/job.js';
 import { UPLOAD_LIFETIME_MS } from './attachment.js';
-import { listUnusedMediaIds } from './queries.js';
+import { selectUnusedMediaIds } from './queries.js';
 import { eraseMedia } from './service.js';
 
 export const deleteUnusedMediaJob: Job = {
@@ -9,6 +9,6 @@ export const deleteUnusedMediaJob: Job = {
   cron: '40 * * * *',
   async run(services) {
     const createdUntil = addMilliseconds(services.clock.now(), -UPLOAD_LIFETIME_MS);
-    await eraseMedia(services, await listUnusedMediaIds(services.db, createdUntil));
+    await eraseMedia(services, await selectUnusedMediaIds(services.db, createdUntil));
   },
 };

@@ -37,8 +37,8 @@ export async function selectMediaUsage(db: Queryable, mediaId: string): Promise<
   return getOnlyRow(result);
 }
 
-/** Lists the media that nobody can be served any more: never attached, replaced, or of a deleted post. */
-export async function listUnusedMediaIds(db: Queryable, createdUntil: Date): Promise<string[]> {
+/** Selects the media that no viewer may read: never attached, replaced, or of a deleted post. */
+export async function selectUnusedMediaIds(db: Queryable, createdUntil: Date): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
     `SELECT m.id FROM media m
      WHERE m.created_at <= $1
@@ -49,7 +49,7 @@ export async function listUnusedMediaIds(db: Queryable, createdUntil: Date): Pro
   return rows.map(({ id }) => id);
 }
 
-export async function listMediaIdsOfOwner(db: Queryable, ownerId: string): Promise<string[]> {
+export async function selectMediaIdsOfOwner(db: Queryable, ownerId: string): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>('SELECT id FROM media WHERE owner_id = $1', [ownerId]);
   return rows.map(({ id }) => id);
 }

@@ -11,7 +11,7 @@ mediaRoutes.openapi(uploadMediaRoute, async (c) => {
 mediaRoutes.openapi(getMediaRoute, async (c) => {
   const { size = 'full' } = c.req.valid('query');
   const bytes = await readPhoto(c.var.services, c.var.viewer, c.req.valid('param').id, size);
-  // A shared cache would go on serving a photo after its post is removed.
+  // A shared cache would continue to serve a photo after its post is removed.
   return c.body(bytes, 200, {
     'Content-Type': 'image/jpeg',
     'Cache-Control': 'private, max-age=3600',

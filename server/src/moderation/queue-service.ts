@@ -2,7 +2,7 @@ import type { Viewer } from '../auth/viewer.js';
 import { lockComment, removeComments } from '../comments/service.js';
 import { getPhotoUrls } from '../media/urls.js';
 import { recordPostChanges, removePosts } from '../posts/changes.js';
-import { setReviewState } from '../posts/write-queries.js';
+import { updateReviewState } from '../posts/write-queries.js';
 import { lockPost } from '../posts/write-service.js';
 import type { Services } from '../services.js';
 import { toAuthor } from '../users/user.js';
@@ -66,7 +66,7 @@ export function dismissReports(
     } else {
       const post = await lockPost(tx, admin, targetId);
       if (post.state === 'underReview') {
-        await setReviewState(tx, targetId, 'visible');
+        await updateReviewState(tx, targetId, 'visible');
         await recordPostChanges(services, tx, [post]);
       }
     }

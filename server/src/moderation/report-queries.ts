@@ -1,7 +1,7 @@
 import { getOnlyRow, type Queryable, type Transaction } from '../db/database.js';
 import type { PostState } from '../posts/schemas.js';
 import type { Congestion, OpenState } from '../rest-areas/schemas.js';
-import { selectAuthor } from '../users/queries.js';
+import { buildAuthorSql } from '../users/queries.js';
 import type { AuthorRecord } from '../users/user.js';
 import type { NewReport, ReportReason, ReportTarget } from './schemas.js';
 
@@ -37,7 +37,7 @@ export interface OpenReportRecord {
   createdAt: Date;
 }
 
-/** Returns false if the member has reported this content before, whatever became of that report. */
+/** Returns false if the member has reported this content before, even if that report is closed. */
 export async function insertReport(
   tx: Transaction,
   content: ReportedContent,
@@ -71,7 +71,7 @@ export async function closeReports(
   await tx.query(`UPDATE reports SET status = $2 WHERE target_id = ANY($1) AND status = 'open'`, [targetIds, status]);
 }
 
-/** The most reported content first, and then the content that has waited longest. */
+/** The most reported content first, and then the content with the oldest open report. */
 export async function selectQueueItems(db: Queryable): Promise<QueueItemRecord[]> {
   const { rows } = await db.query<QueueItemRecord>(
     `WITH targets AS (
@@ -83,7 +83,7 @@ export async function selectQueueItems(db: Queryable): Promise<QueueItemRecord[]
      )
      SELECT CASE WHEN c.id IS NULL THEN 'post' ELSE 'comment' END AS "targetType", t.target_id AS "targetId",
        t.post_id AS "postId", thread.rest_area_id AS "restAreaId",
-       ${selectAuthor('coalesce(p.user_id, c.user_id)')} AS author,
+       ${buildAuthorSql('coalesce(p.user_id, c.user_id)')} AS author,
        p.photo_id AS "photoId", p.congestion, p.open_state AS "openState", coalesce(p.state, c.state) AS state,
        coalesce(p.created_at, c.created_at) AS "createdAt", t.total_count AS "totalCount"
      FROM targets t
@@ -99,7 +99,7 @@ export async function selectQueueItems(db: Queryable): Promise<QueueItemRecord[]
 /** Oldest first. A report whose copy of the text was erased with its author's account shows the current text. */
 export async function selectOpenReports(db: Queryable, targetIds: string[]): Promise<OpenReportRecord[]> {
   const { rows } = await db.query<OpenReportRecord>(
-    `SELECT r.id, r.target_id AS "targetId", r.reason, r.note, ${selectAuthor('r.reporter_id')} AS reporter,
+    `SELECT r.id, r.target_id AS "targetId", r.reason, r.note, ${buildAuthorSql('r.reporter_id')} AS reporter,
        coalesce(
          r.reported_text,
          (SELECT text FROM comments WHERE id = r.target_id),

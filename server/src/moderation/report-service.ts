@@ -3,7 +3,7 @@ import { lockComment } from '../comments/service.js';
 import { ApiError } from '../common/errors.js';
 import type { Transaction } from '../db/database.js';
 import { recordPostChanges } from '../posts/changes.js';
-import { insertHide, setReviewState } from '../posts/write-queries.js';
+import { insertHide, updateReviewState } from '../posts/write-queries.js';
 import { lockPost } from '../posts/write-service.js';
 import { REPORT_QUOTA } from '../quotas/quotas.js';
 import { consumeQuota } from '../quotas/service.js';
@@ -14,7 +14,7 @@ import type { NewReport } from './schemas.js';
 
 export const AUTO_HIDE_REPORTER_COUNT = 3;
 
-async function fileReport(
+async function createReport(
   tx: Transaction,
   member: Viewer,
   content: ReportedContent,
@@ -35,11 +35,11 @@ export function reportPost(services: Services, member: Viewer, postId: string, r
     const now = services.clock.now();
     await lockUnrestrictedMember(tx, member.userId, now);
     const post = await lockPost(tx, member, postId);
-    await fileReport(tx, member, { ...post, postId, commentId: null }, report, now);
+    await createReport(tx, member, { ...post, postId, commentId: null }, report, now);
     await insertHide(tx, member.userId, postId);
 
     if (post.state === 'visible' && (await countOpenReporters(tx, postId)) >= AUTO_HIDE_REPORTER_COUNT) {
-      await setReviewState(tx, postId, 'underReview');
+      await updateReviewState(tx, postId, 'underReview');
       await recordPostChanges(services, tx, [post]);
     }
   });
@@ -56,6 +56,6 @@ export function reportComment(
     const now = clock.now();
     await lockUnrestrictedMember(tx, member.userId, now);
     const comment = await lockComment(tx, commentId);
-    await fileReport(tx, member, { ...comment, commentId }, report, now);
+    await createReport(tx, member, { ...comment, commentId }, report, now);
   });
 }

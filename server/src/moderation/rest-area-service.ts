@@ -1,7 +1,7 @@
 import type { Viewer } from '../auth/viewer.js';
 import { ApiError, createNotFoundError } from '../common/errors.js';
 import { refreshRestArea } from '../rest-areas/changes.js';
-import { insertRestArea, saveRestArea, selectRestAreaRecords } from '../rest-areas/queries.js';
+import { insertRestArea, updateRestAreaRecord, selectRestAreaRecords } from '../rest-areas/queries.js';
 import type { RestAreaRecord } from '../rest-areas/schemas.js';
 import type { Services } from '../services.js';
 import { insertAuditEntry } from './audit-queries.js';
@@ -29,7 +29,7 @@ export function createRestArea(services: Services, admin: Viewer, record: RestAr
 
 export function updateRestArea(services: Services, admin: Viewer, record: RestAreaRecord): Promise<RestAreaRecord> {
   return services.db.runTransaction(async (tx) => {
-    if (!(await saveRestArea(tx, record))) throw createNotFoundError('rest area', record.id);
+    if (!(await updateRestAreaRecord(tx, record))) throw createNotFoundError('rest area', record.id);
     await refreshRestArea(services, tx, record.id);
     await insertAuditEntry(tx, {
       actorId: admin.userId,

@@ -3,7 +3,7 @@ import { ApiError, createNotFoundError } from '../common/errors.js';
 import { addMilliseconds, DAY_MS } from '../common/time.js';
 import type { Transaction } from '../db/database.js';
 import { removePosts } from '../posts/changes.js';
-import { listPostIdsCreatedAfter } from '../posts/write-queries.js';
+import { selectPostIdsCreatedAfter } from '../posts/write-queries.js';
 import { publishEvents } from '../realtime/events.js';
 import { lockAllRestAreas } from '../rest-areas/change-queries.js';
 import type { Services } from '../services.js';
@@ -12,7 +12,7 @@ import { toAuthor, type UserRecord } from '../users/user.js';
 import { insertAuditEntry } from './audit-queries.js';
 import { closeReports } from './report-queries.js';
 import type { NewRestriction, Restriction } from './schemas.js';
-import { NO_RESTRICTION, saveRestriction, selectRestrictedUsers } from './user-queries.js';
+import { NO_RESTRICTION, updateRestriction, selectRestrictedUsers } from './user-queries.js';
 
 const RECENT_POSTS_WINDOW_MS = DAY_MS;
 
@@ -34,13 +34,13 @@ export function restrictUser(
     if (user.role === 'admin') throw new ApiError('CANNOT_RESTRICT_ADMIN', `user ${userId} is an administrator`);
 
     const now = services.clock.now();
-    await saveRestriction(tx, userId, {
+    await updateRestriction(tx, userId, {
       restrictedUntil: durationDays === null ? null : addMilliseconds(now, durationDays * DAY_MS),
       isPermanentlyRestricted: durationDays === null,
     });
     if (removeRecentPosts) {
       await lockAllRestAreas(tx);
-      const postIds = await listPostIdsCreatedAfter(tx, userId, addMilliseconds(now, -RECENT_POSTS_WINDOW_MS));
+      const postIds = await selectPostIdsCreatedAfter(tx, userId, addMilliseconds(now, -RECENT_POSTS_WINDOW_MS));
       await removePosts(services, tx, postIds);
       await closeReports(tx, postIds, 'actioned');
     }
@@ -58,7 +58,7 @@ export function restrictUser(
 export function liftRestriction({ db, clock }: Services, admin: Viewer, userId: string): Promise<void> {
   return db.runTransaction(async (tx) => {
     await lockTargetUser(tx, userId);
-    await saveRestriction(tx, userId, NO_RESTRICTION);
+    await updateRestriction(tx, userId, NO_RESTRICTION);
     await publishEvents(tx, [{ type: 'accountChanged', userId }]);
     await insertAuditEntry(tx, {
       actorId: admin.userId,

@@ -4,7 +4,7 @@ import { lockUser } from '../users/queries.js';
 import type { Role } from '../users/schemas.js';
 import type { UserRecord } from '../users/user.js';
 import { insertAuditEntry } from './audit-queries.js';
-import { NO_RESTRICTION, saveRestriction, saveRole } from './user-queries.js';
+import { NO_RESTRICTION, updateRestriction, updateRole } from './user-queries.js';
 
 /** Has no route: only an operator may do this. Returns the user as before the change, or undefined if there is none. */
 export function changeRole(
@@ -16,8 +16,8 @@ export function changeRole(
     const user = await lockUser(tx, userId);
     if (!user) return undefined;
 
-    await saveRole(tx, userId, role);
-    if (role === 'admin') await saveRestriction(tx, userId, NO_RESTRICTION);
+    await updateRole(tx, userId, role);
+    if (role === 'admin') await updateRestriction(tx, userId, NO_RESTRICTION);
     await publishEvents(tx, [{ type: 'accountChanged', userId }]);
     await insertAuditEntry(tx, {
       actorId: null,

@@ -8,7 +8,7 @@ import { authorSchema } from '../users/schemas.js';
 export const reportReasonSchema = z
   .enum(['spam', 'offensive', 'falseInformation', 'personalInfo', 'other'])
   .openapi('ReportReason');
-export const reportTargetTypeSchema = z.enum(['post', 'comment']).openapi('ReportTargetType');
+const reportTargetTypeSchema = z.enum(['post', 'comment']).openapi('ReportTargetType');
 export const reportTargetSchema = z.object({ targetType: reportTargetTypeSchema, targetId: uuidSchema });
 
 export const newReportSchema = z

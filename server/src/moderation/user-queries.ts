@@ -2,12 +2,12 @@ import type { Queryable, Transaction } from '../db/database.js';
 import type { Role } from '../users/schemas.js';
 import type { AuthorRecord, UserRecord } from '../users/user.js';
 
-export type RestrictionState = Pick<UserRecord, 'restrictedUntil' | 'isPermanentlyRestricted'>;
+type RestrictionState = Pick<UserRecord, 'restrictedUntil' | 'isPermanentlyRestricted'>;
 type RestrictedUser = AuthorRecord & Pick<UserRecord, 'restrictedUntil'>;
 
 export const NO_RESTRICTION: RestrictionState = { restrictedUntil: null, isPermanentlyRestricted: false };
 
-export async function saveRestriction(tx: Transaction, userId: string, state: RestrictionState): Promise<void> {
+export async function updateRestriction(tx: Transaction, userId: string, state: RestrictionState): Promise<void> {
   await tx.query('UPDATE users SET restricted_until = $2, is_permanently_restricted = $3 WHERE id = $1', [
     userId,
     state.restrictedUntil,
@@ -15,7 +15,7 @@ export async function saveRestriction(tx: Transaction, userId: string, state: Re
   ]);
 }
 
-export async function saveRole(tx: Transaction, userId: string, role: Role): Promise<void> {
+export async function updateRole(tx: Transaction, userId: string, role: Role): Promise<void> {
   await tx.query('UPDATE users SET role = $2 WHERE id = $1', [userId, role]);
 }
 

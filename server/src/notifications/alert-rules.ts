@@ -6,21 +6,21 @@ import type { NotificationPrefs } from './schemas.js';
 export const ALERT_COOLDOWN_MS = 30 * MINUTE_MS;
 const FREE_FOLLOW_LIMIT = 2;
 const MAX_UNKNOWN_GAP_MS = 12 * HOUR_MS;
-/** Bounds the retries, and keeps an outage from ending in a burst of old news. */
+/** Bounds the retries, so that no outdated alerts are sent after an outage. */
 const MAX_ALERT_AGE_MS = HOUR_MS;
 
 export type KnownStatus = Exclude<Status, 'unknown'>;
 
-export interface StatusChange {
+interface StatusChange {
   /** The last status other than Unknown, or null if the rest area never had one. */
   lastKnownStatus: KnownStatus | null;
-  /** When `lastKnownStatus` gave way to Unknown, or null if it held until this change. */
+  /** When `lastKnownStatus` changed to Unknown, or null if it was current until this change. */
   unknownSince: Date | null;
   status: Status;
   changedAt: Date;
 }
 
-/** A change that one follower has not been told about, with that follower's settings as of now. */
+/** A status change that has not been sent to one follower, with that follower's current settings. */
 export interface PendingAlert extends NotificationPrefs {
   changedAt: Date;
   lastSentAt: Date | null;
@@ -41,7 +41,7 @@ function isUnavailable(status: Status | null): boolean {
   return status === 'full' || status === 'closed';
 }
 
-/** Whether a change of status is news to followers: entering Full or Closed, or leaving them for Open or Crowded. */
+/** Whether a status change causes an alert: entering Full or Closed, or leaving them for Open or Crowded. */
 export function isAlertingChange({ lastKnownStatus, unknownSince, status, changedAt }: StatusChange): boolean {
   if (status === 'unknown') return false;
   if (isUnavailable(status)) return true;
@@ -50,7 +50,7 @@ export function isAlertingChange({ lastKnownStatus, unknownSince, status, change
   return isUnavailable(lastKnownStatus) && unknownGapMs <= MAX_UNKNOWN_GAP_MS;
 }
 
-function wasDeferred({ changedAt, lastSentAt }: PendingAlert): boolean {
+function isDeferred({ changedAt, lastSentAt }: PendingAlert): boolean {
   return lastSentAt !== null && changedAt.getTime() < lastSentAt.getTime() + ALERT_COOLDOWN_MS;
 }
 
@@ -59,7 +59,7 @@ export function shouldSendAlert(alert: PendingAlert, status: KnownStatus, now: D
   const isToggleOn = isUnavailable(status) ? alert.notifyFull : alert.notifyOpen;
   const isReachable =
     alert.enabled && !isFollowPaused(alert.followIndex, alert.isPremium) && alert.pushTokens.length > 0;
-  const isRepeat = wasDeferred(alert) && status === alert.lastSentStatus;
+  const isRepeat = isDeferred(alert) && status === alert.lastSentStatus;
   const isExpired = now.getTime() - alert.changedAt.getTime() > MAX_ALERT_AGE_MS;
   return isToggleOn && isReachable && !isRepeat && !isExpired && !isWithinQuietHours(now, alert);
 }

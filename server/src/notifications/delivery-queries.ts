@@ -13,9 +13,9 @@ export interface DueAlert extends Omit<PendingAlert, 'isPremium'>, Entitlement {
   status: Status;
 }
 
-export type AlertState = Pick<DueAlert, 'userId' | 'restAreaId' | 'lastSentAt' | 'lastSentStatus'>;
+type AlertState = Pick<DueAlert, 'userId' | 'restAreaId' | 'lastSentAt' | 'lastSentStatus'>;
 
-function toColumns(states: AlertState[]): unknown[][] {
+function toColumnArrays(states: AlertState[]): unknown[][] {
   return [
     states.map((state) => state.userId),
     states.map((state) => state.restAreaId),
@@ -56,12 +56,12 @@ export async function lockDueAlerts(tx: Transaction, now: Date, limit: number): 
 }
 
 /** Marks locked alerts as no longer pending, and stores their `lastSentAt` and `lastSentStatus`. */
-export async function settleAlerts(tx: Transaction, states: AlertState[]): Promise<void> {
+export async function markAlertsProcessed(tx: Transaction, states: AlertState[]): Promise<void> {
   await tx.query(
-    `UPDATE alert_states state SET due_at = NULL, last_sent_at = settled.sent_at, last_sent_status = settled.status
-     FROM unnest($1::uuid[], $2::text[], $3::timestamptz[], $4::text[]) AS settled (user_id, rest_area_id, sent_at, status)
-     WHERE state.user_id = settled.user_id AND state.rest_area_id = settled.rest_area_id`,
-    toColumns(states),
+    `UPDATE alert_states state SET due_at = NULL, last_sent_at = processed.sent_at, last_sent_status = processed.status
+     FROM unnest($1::uuid[], $2::text[], $3::timestamptz[], $4::text[]) AS processed (user_id, rest_area_id, sent_at, status)
+     WHERE state.user_id = processed.user_id AND state.rest_area_id = processed.rest_area_id`,
+    toColumnArrays(states),
   );
 }
 
@@ -76,6 +76,6 @@ export async function releaseAlerts(db: Queryable, previousStates: AlertState[],
      )
      UPDATE alert_states state SET due_at = $5, last_sent_at = released.sent_at, last_sent_status = released.status
      FROM released WHERE state.user_id = released.user_id AND state.rest_area_id = released.rest_area_id`,
-    [...toColumns(previousStates), retryAt],
+    [...toColumnArrays(previousStates), retryAt],
   );
 }

@@ -4,7 +4,7 @@ import { announceWeightChanges } from '../rest-areas/changes.js';
 import type { Services } from '../services.js';
 import { shouldSendAlert, type KnownStatus } from './alert-rules.js';
 import { composeAlertText } from './alert-text.js';
-import { lockDueAlerts, releaseAlerts, settleAlerts, type DueAlert } from './delivery-queries.js';
+import { lockDueAlerts, releaseAlerts, markAlertsProcessed, type DueAlert } from './delivery-queries.js';
 import { fanOutOutbox } from './outbox-queries.js';
 import { sendWithTimeout, type PushResult } from './push-gateway.js';
 import { deletePushTokens } from './settings-queries.js';
@@ -22,7 +22,7 @@ function isSendable(alert: DueAlert, now: Date): alert is SendableAlert {
 
 /**
  * The claim is committed before anything is sent: no two processes send the same alert, and a slow gateway holds no
- * lock or connection. The price is that a process killed between the two steps loses that one batch.
+ * lock or connection. A process that is killed between the two steps loses that one batch.
  */
 function claimBatch({ db, clock }: Services): Promise<{ dueCount: number; alerts: SendableAlert[] }> {
   return db.runTransaction(async (tx) => {
@@ -31,12 +31,12 @@ function claimBatch({ db, clock }: Services): Promise<{ dueCount: number; alerts
     const alerts = dueAlerts.filter((alert) => isSendable(alert, now));
     const droppedAlerts = dueAlerts.filter((alert) => !isSendable(alert, now));
     const claims = alerts.map((alert) => ({ ...alert, lastSentAt: now, lastSentStatus: alert.status }));
-    if (dueAlerts.length > 0) await settleAlerts(tx, [...claims, ...droppedAlerts]);
+    if (dueAlerts.length > 0) await markAlertsProcessed(tx, [...claims, ...droppedAlerts]);
     return { dueCount: dueAlerts.length, alerts };
   });
 }
 
-function sendToDevices({ pushGateway }: Services, alert: SendableAlert): Promise<SendAttempt[]> {
+function sendAlertToDevices({ pushGateway }: Services, alert: SendableAlert): Promise<SendAttempt[]> {
   const { userId, restAreaId, status, language } = alert;
   const message = { userId, restAreaId, ...composeAlertText(alert, status, language) };
   const attempts = alert.pushTokens.map(async (token): Promise<SendAttempt> => {
@@ -53,7 +53,7 @@ function sendToDevices({ pushGateway }: Services, alert: SendableAlert): Promise
 async function sendBatch(services: Services, alerts: SendableAlert[]): Promise<{ isGatewayDown: boolean }> {
   const { db, clock, logger } = services;
   const outcomes = await Promise.all(
-    alerts.map(async (alert) => ({ alert, attempts: await sendToDevices(services, alert) })),
+    alerts.map(async (alert) => ({ alert, attempts: await sendAlertToDevices(services, alert) })),
   );
   const undeliveredAlerts = outcomes
     .filter(({ attempts }) => !attempts.some(({ result }) => result === 'accepted'))
@@ -71,7 +71,7 @@ async function sendBatch(services: Services, alerts: SendableAlert[]): Promise<{
 
 /** Sends every alert that is due: new ones, those deferred by the cooldown, and retries. Safe to run concurrently. */
 export async function sendDueAlerts(services: Services): Promise<void> {
-  // Alerts carry the announced status, which must first catch up with the age of the reports.
+  // Alerts carry the announced status, which must first reflect the current weights of the reports.
   await announceWeightChanges(services);
   await fanOutOutbox(services.db, services.clock.now());
 

@@ -1,12 +1,12 @@
 import type { Queryable, Transaction } from '../db/database.js';
 import { ALERT_COOLDOWN_MS, type KnownStatus } from './alert-rules.js';
 
-export interface UnknownPeriod {
+interface UnknownPeriod {
   lastKnownStatus: KnownStatus;
   unknownSince: Date;
 }
 
-export async function saveUnknownPeriod(tx: Transaction, restAreaId: string, period: UnknownPeriod): Promise<void> {
+export async function upsertUnknownPeriod(tx: Transaction, restAreaId: string, period: UnknownPeriod): Promise<void> {
   await tx.query(
     `INSERT INTO unknown_periods (rest_area_id, last_known_status, unknown_since) VALUES ($1, $2, $3)
      ON CONFLICT (rest_area_id) DO UPDATE SET last_known_status = $2, unknown_since = $3`,

@@ -2,7 +2,7 @@ import type { Transaction } from '../db/database.js';
 import { enqueueJob } from '../jobs/job.js';
 import type { StatusTransition } from '../rest-areas/status.js';
 import { isAlertingChange } from './alert-rules.js';
-import { findUnknownPeriod, insertOutboxEntry, saveUnknownPeriod } from './outbox-queries.js';
+import { findUnknownPeriod, insertOutboxEntry, upsertUnknownPeriod } from './outbox-queries.js';
 
 export const SEND_ALERTS_JOB_NAME = 'send-alerts';
 
@@ -10,7 +10,7 @@ export const SEND_ALERTS_JOB_NAME = 'send-alerts';
 export async function queueAlert(tx: Transaction, transition: StatusTransition): Promise<void> {
   const { restAreaId, previousStatus, status, changedAt } = transition;
   if (status === 'unknown' && previousStatus !== 'unknown') {
-    return saveUnknownPeriod(tx, restAreaId, { lastKnownStatus: previousStatus, unknownSince: changedAt });
+    return upsertUnknownPeriod(tx, restAreaId, { lastKnownStatus: previousStatus, unknownSince: changedAt });
   }
 
   const previous =

@@ -1,7 +1,7 @@
 import { getJapanMinuteOfDay, parseTimeOfDay } from '../common/japan-time.js';
 import type { NotificationPrefs } from './schemas.js';
 
-export type QuietHours = Pick<NotificationPrefs, 'quietStart' | 'quietEnd'>;
+type QuietHours = Pick<NotificationPrefs, 'quietStart' | 'quietEnd'>;
 
 /** Quiet hours are `[quietStart, quietEnd)` in Japan time, and may cross midnight. */
 export function isWithinQuietHours(instant: Date, { quietStart, quietEnd }: QuietHours): boolean {

@@ -1,11 +1,11 @@
 import type { Queryable, Transaction } from '../db/database.js';
 import type { Follow, FollowUpdate, NotificationPrefs } from './schemas.js';
 
-export interface FollowRecord extends Omit<Follow, 'isPaused' | 'createdAt'> {
+interface FollowRecord extends Omit<Follow, 'isPaused' | 'createdAt'> {
   createdAt: Date;
 }
 
-/** Oldest first. A follow of an inactive rest area is kept, but is not listed and takes none of the free follows. */
+/** Oldest first. A follow of an inactive rest area is kept, but is not listed and does not count towards the free limit. */
 export async function selectFollows(db: Queryable, userId: string): Promise<FollowRecord[]> {
   const { rows } = await db.query<FollowRecord>(
     `SELECT f.rest_area_id AS "restAreaId", f.notify_full AS "notifyFull", f.notify_open AS "notifyOpen",
@@ -47,7 +47,7 @@ export async function findNotificationPrefs(db: Queryable, userId: string): Prom
   return rows[0];
 }
 
-export async function saveNotificationPrefs(db: Queryable, userId: string, prefs: NotificationPrefs): Promise<void> {
+export async function upsertNotificationPrefs(db: Queryable, userId: string, prefs: NotificationPrefs): Promise<void> {
   await db.query(
     `INSERT INTO notification_prefs (user_id, enabled, quiet_start, quiet_end) VALUES ($1, $2, $3, $4)
      ON CONFLICT (user_id) DO UPDATE SET enabled = $2, quiet_start = $3, quiet_end = $4`,
@@ -55,7 +55,7 @@ export async function saveNotificationPrefs(db: Queryable, userId: string, prefs
   );
 }
 
-/** Takes `token` from any other session. Does nothing if the session has been revoked in the meantime. */
+/** Reassigns `token` if another session has it. Does nothing if the session has been revoked in the meantime. */
 export async function upsertPushToken(tx: Transaction, sessionId: string, token: string): Promise<void> {
   await tx.query(
     `INSERT INTO push_tokens (token, session_id) SELECT $2, id FROM sessions WHERE id = $1 FOR KEY SHARE

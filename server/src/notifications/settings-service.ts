@@ -11,7 +11,7 @@ import {
   deleteFollow,
   deletePushTokenOfSession,
   findNotificationPrefs,
-  saveNotificationPrefs,
+  upsertNotificationPrefs,
   selectFollows,
   upsertFollow,
   upsertPushToken,
@@ -65,7 +65,7 @@ export function updateNotificationPrefs(
 ): Promise<NotificationPrefs> {
   return db.runTransaction(async (tx) => {
     await lockMember(tx, userId);
-    await saveNotificationPrefs(tx, userId, prefs);
+    await upsertNotificationPrefs(tx, userId, prefs);
     return prefs;
   });
 }

@@ -4,7 +4,7 @@ import { reserveChangeTimestamps } from '../rest-areas/change-queries.js';
 import { recordRestAreaChange } from '../rest-areas/changes.js';
 import type { Services } from '../services.js';
 import type { PostReference } from './post.js';
-import { listPostsOnNewestPages, markPostsDeleted, setUpdatedAt } from './write-queries.js';
+import { selectPostsOnNewestPages, markPostsDeleted, updateChangeTimestamps } from './write-queries.js';
 
 // Every write to a post calls one of these functions in its transaction, and holds the rest area's lock.
 
@@ -27,7 +27,7 @@ function groupByRestArea(posts: PostReference[]): [string, PostReference[]][] {
   return restAreaIds.map((restAreaId) => [restAreaId, posts.filter((post) => post.restAreaId === restAreaId)]);
 }
 
-/** Makes the posts of one rest area reach the live rooms and the next sync. Returns the first change timestamp. */
+/** Gives posts of one rest area new change timestamps, and publishes the updates. Returns the first change timestamp. */
 async function announcePosts(
   { clock }: Services,
   tx: Transaction,
@@ -36,7 +36,7 @@ async function announcePosts(
 ): Promise<Date> {
   const postIds = posts.map(({ id }) => id);
   const changedAt = await reserveChangeTimestamps(tx, restAreaId, clock.now(), posts.length);
-  await setUpdatedAt(tx, postIds, changedAt);
+  await updateChangeTimestamps(tx, postIds, changedAt);
   await publishUpdates(
     tx,
     postIds.map((postId) => ({ type: 'postUpdated', restAreaId, postId })),
@@ -54,10 +54,10 @@ export async function recordPostChanges(services: Services, tx: Transaction, all
 
 /**
  * For a new nickname or avatar. Phones store only the newest page of each rest area, so only the member's posts on
- * those pages are announced, however long their history. Requires the user's lock, and takes the rest areas' locks.
+ * those pages are announced, regardless of the post count. Requires the user's lock, and takes the rest areas' locks.
  */
 export async function recordAuthorChange(services: Services, tx: Transaction, userId: string): Promise<void> {
-  for (const [restAreaId, posts] of groupByRestArea(await listPostsOnNewestPages(tx, userId))) {
+  for (const [restAreaId, posts] of groupByRestArea(await selectPostsOnNewestPages(tx, userId))) {
     await announcePosts(services, tx, restAreaId, posts);
   }
 }
@@ -69,7 +69,7 @@ export async function recordCountChange(
   { id, restAreaId }: PostReference,
 ): Promise<Date> {
   const changedAt = await reserveChangeTimestamps(tx, restAreaId, clock.now());
-  await setUpdatedAt(tx, [id], changedAt);
+  await updateChangeTimestamps(tx, [id], changedAt);
   await publishEvents(tx, [{ type: 'postCountsChanged', restAreaId, postId: id }]);
   return changedAt;
 }

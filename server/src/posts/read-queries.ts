@@ -1,14 +1,14 @@
 import type { Viewer } from '../auth/viewer.js';
 import { PAGE_SIZE, toPage, type Page } from '../common/pagination.js';
 import type { Queryable } from '../db/database.js';
-import { selectAuthor } from '../users/queries.js';
+import { buildAuthorSql } from '../users/queries.js';
 import type { PostRecord } from './post.js';
 
 const SYNC_PAGE_SIZE = 100;
 
 /** In every query of this file, $1 is the viewer's user id, or NULL for a guest. */
 const SELECT_POSTS = `
-  SELECT p.id, p.rest_area_id AS "restAreaId", p.user_id AS "userId", ${selectAuthor('p.user_id')} AS author, p.kind,
+  SELECT p.id, p.rest_area_id AS "restAreaId", p.user_id AS "userId", ${buildAuthorSql('p.user_id')} AS author, p.kind,
     p.congestion, p.open_state AS "openState", p.text, p.photo_id AS "photoId", p.like_count AS "likeCount",
     p.comment_count AS "commentCount", p.state, p.is_edited AS "isEdited", p.idempotency_key AS "idempotencyKey",
     p.created_at AS "createdAt", p.updated_at AS "updatedAt",
@@ -40,7 +40,7 @@ export async function findPostByIdempotencyKey(
   return rows[0];
 }
 
-/** Newest first. Leaves out the posts under review that the viewer may not read, so that they use up no page. */
+/** Newest first. Excludes the posts under review that the viewer may not read, so that pages stay full. */
 export async function selectChatPage(
   db: Queryable,
   viewer: Viewer | null,

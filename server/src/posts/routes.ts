@@ -1,7 +1,7 @@
 import { createRouter } from '../http/router.js';
 import * as contract from './contract.js';
 import { getPost, listHiddenPosts, listOwnPosts, listPosts } from './read-service.js';
-import { createPost, deletePost, editPost, setPostHidden, setPostLiked } from './write-service.js';
+import { createPost, deletePost, updatePost, setPostHidden, setPostLiked } from './write-service.js';
 
 export const postRoutes = createRouter();
 
@@ -26,7 +26,7 @@ postRoutes.openapi(contract.getPostRoute, async (c) => {
 });
 
 postRoutes.openapi(contract.updatePostRoute, async (c) => {
-  return c.json(await editPost(c.var.services, c.var.member, c.req.valid('param').id, c.req.valid('json').text), 200);
+  return c.json(await updatePost(c.var.services, c.var.member, c.req.valid('param').id, c.req.valid('json').text), 200);
 });
 
 postRoutes.openapi(contract.deletePostRoute, async (c) => {

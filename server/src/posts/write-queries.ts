@@ -32,7 +32,7 @@ export async function insertPost(tx: Transaction, post: PostToInsert): Promise<P
 }
 
 /** Gives the posts consecutive milliseconds, starting at `firstTimestamp`. */
-export async function setUpdatedAt(tx: Transaction, postIds: string[], firstTimestamp: Date): Promise<void> {
+export async function updateChangeTimestamps(tx: Transaction, postIds: string[], firstTimestamp: Date): Promise<void> {
   await tx.query(
     `UPDATE posts p SET updated_at = $2::timestamptz + (changed.position - 1) * interval '1 ms'
      FROM unnest($1::uuid[]) WITH ORDINALITY AS changed (id, position) WHERE p.id = changed.id`,
@@ -40,11 +40,15 @@ export async function setUpdatedAt(tx: Transaction, postIds: string[], firstTime
   );
 }
 
-export async function setPostText(tx: Transaction, postId: string, text: string): Promise<void> {
+export async function updatePostText(tx: Transaction, postId: string, text: string): Promise<void> {
   await tx.query('UPDATE posts SET text = $2, is_edited = true WHERE id = $1', [postId, text]);
 }
 
-export async function setReviewState(tx: Transaction, postId: string, state: 'visible' | 'underReview'): Promise<void> {
+export async function updateReviewState(
+  tx: Transaction,
+  postId: string,
+  state: 'visible' | 'underReview',
+): Promise<void> {
   await tx.query('UPDATE posts SET state = $2 WHERE id = $1', [postId, state]);
 }
 
@@ -58,7 +62,7 @@ export async function markPostsDeleted(tx: Transaction, postIds: string[]): Prom
   return rows;
 }
 
-export async function listPostIdsCreatedAfter(db: Queryable, userId: string, time: Date): Promise<string[]> {
+export async function selectPostIdsCreatedAfter(db: Queryable, userId: string, time: Date): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>('SELECT id FROM posts WHERE user_id = $1 AND created_at > $2', [
     userId,
     time,
@@ -67,7 +71,7 @@ export async function listPostIdsCreatedAfter(db: Queryable, userId: string, tim
 }
 
 /** The user's posts among the newest `PAGE_SIZE` of each rest area, in the rest areas' lock order. */
-export async function listPostsOnNewestPages(db: Queryable, userId: string): Promise<PostReference[]> {
+export async function selectPostsOnNewestPages(db: Queryable, userId: string): Promise<PostReference[]> {
   const { rows } = await db.query<PostReference>(
     `SELECT ${POST_REFERENCE_COLUMNS}
      FROM rest_areas area,

@@ -21,7 +21,7 @@ import {
   insertLike,
   insertPost,
   lockRestAreaOfPost,
-  setPostText,
+  updatePostText,
 } from './write-queries.js';
 
 const statusContentSchema = z.object({ text: statusNoteSchema });
@@ -81,7 +81,7 @@ export async function createPost(
   });
 }
 
-export function editPost(services: Services, member: Viewer, postId: string, text: string): Promise<Post> {
+export function updatePost(services: Services, member: Viewer, postId: string, text: string): Promise<Post> {
   return services.db.runTransaction(async (tx) => {
     await lockUnrestrictedMember(tx, member.userId, services.clock.now());
     const post = await lockOwnPost(tx, member, postId);
@@ -90,7 +90,7 @@ export function editPost(services: Services, member: Viewer, postId: string, tex
     if (text === post.text) return toPost(post, member);
 
     await consumeQuota(tx, member.userId, EDIT_QUOTA, services.clock.now());
-    await setPostText(tx, postId, text);
+    await updatePostText(tx, postId, text);
     await recordPostChanges(services, tx, [post]);
     return getPost(tx, member, postId);
   });

@@ -24,7 +24,7 @@ export function getClosureDate(instant: Date): string {
   return getJapanMinuteOfDay(instant) < DAY_START_MINUTE ? addDays(date, -1) : date;
 }
 
-/** The running day is left out, since a closure may still come. */
+/** Excludes the current day, on which a closure can still be reported. */
 export function getObservedDays(now: Date): ObservedDays {
   const dayCount = 7 * HISTORY_WEEK_COUNT;
   return { firstDayStart: getJapanInstant(addDays(getClosureDate(now), -dayCount), DAY_START_MINUTE), dayCount };

@@ -30,21 +30,25 @@ function sumSamples(samples: Sample[]): Sample {
 }
 
 /** A slot with too few reports falls back to the same hour of all weekdays. */
-function selectSample(history: (HourlyTotal & { weekday: number })[], weekday: number, hour: number): Sample {
+function getSlotSample(history: (HourlyTotal & { weekday: number })[], weekday: number, hour: number): Sample {
   const hourTotals = history.filter((total) => total.hour === hour);
   const slot = sumSamples(hourTotals.filter((total) => total.weekday === weekday));
   return slot.reportCount >= MIN_SLOT_REPORT_COUNT ? slot : sumSamples(hourTotals);
 }
 
-function averageLevel({ reportCount, levelSum }: Sample): number | null {
+function calculateAverageLevel({ reportCount, levelSum }: Sample): number | null {
   return reportCount === 0 ? null : Math.round(levelSum / reportCount);
 }
 
 export function forecastWeek(totals: HourlyTotal[]): WeekdayForecast[] {
   const history = totals.map((total) => ({ ...total, weekday: getForecastWeekday(total.date) }));
   return WEEKDAYS.map((weekday) => {
-    const samples = HOURS.map((hour) => selectSample(history, weekday, hour));
-    return { weekday, hourly: samples.map(averageLevel), sampleCounts: samples.map((sample) => sample.reportCount) };
+    const samples = HOURS.map((hour) => getSlotSample(history, weekday, hour));
+    return {
+      weekday,
+      hourly: samples.map(calculateAverageLevel),
+      sampleCounts: samples.map((sample) => sample.reportCount),
+    };
   });
 }
 

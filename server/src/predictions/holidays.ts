@@ -6,7 +6,7 @@ const SUNDAY = 0;
 /** National holidays by `YYYY-MM-DD`, substitute and citizens' holidays included. The library lists them up to 2050. */
 const HOLIDAYS_BY_DATE: Record<string, { name: string; name_en: string }> = holidayJp.holidays;
 
-export interface Holiday {
+interface Holiday {
   nameJa: string;
   nameEn: string;
 }
@@ -16,7 +16,7 @@ export function findHoliday(date: string): Holiday | null {
   return holiday ? { nameJa: holiday.name, nameEn: holiday.name_en } : null;
 }
 
-/** The weekday whose traffic `date` has: a holiday counts as Sunday. */
+/** The weekday whose forecast applies to `date`: a holiday counts as Sunday. */
 export function getForecastWeekday(date: string): number {
   return findHoliday(date) ? SUNDAY : getWeekday(date);
 }

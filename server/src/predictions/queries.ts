@@ -29,7 +29,7 @@ export async function selectHourlyTotals(
   return rows;
 }
 
-export async function saveForecasts(
+export async function upsertForecasts(
   db: Queryable,
   restAreaId: string,
   forecasts: WeekdayForecast[],
@@ -54,7 +54,7 @@ export async function selectForecasts(db: Queryable, restAreaId: string): Promis
   return rows;
 }
 
-/** Reads one index entry per day, however many reports a closure drew. */
+/** Reads one index entry per day, regardless of the number of reports. */
 export async function selectFirstClosureTimes(
   db: Queryable,
   restAreaId: string,

@@ -9,7 +9,7 @@ import { getClosureDate, getObservedDays, summarizeClosures } from './closure-hi
 import { createEmptyForecast, forecastWeek, getPeakLevel, HISTORY_WEEK_COUNT } from './forecast.js';
 import { findHoliday, getForecastWeekday } from './holidays.js';
 import {
-  saveForecasts,
+  upsertForecasts,
   selectFirstClosureTimes,
   selectForecasts,
   selectHourlyTotals,
@@ -23,7 +23,7 @@ export async function generatePredictions({ db, clock }: Services): Promise<void
   const now = clock.now();
   const historyStart = addMilliseconds(now, -HISTORY_WEEK_COUNT * 7 * DAY_MS);
   for (const { id } of await selectRestAreaRecords(db)) {
-    await saveForecasts(db, id, forecastWeek(await selectHourlyTotals(db, id, historyStart, now)), now);
+    await upsertForecasts(db, id, forecastWeek(await selectHourlyTotals(db, id, historyStart, now)), now);
   }
 }
 

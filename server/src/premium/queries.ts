@@ -19,7 +19,7 @@ export async function lockSubscription(tx: Transaction, providerRef: string): Pr
   return rows[0]?.id;
 }
 
-export async function saveSubscription(
+export async function upsertSubscription(
   tx: Transaction,
   userId: string,
   subscription: StoredSubscription,
@@ -75,7 +75,7 @@ export async function insertRewardPass(
   return rowCount === 1;
 }
 
-export async function savePassTimes(
+export async function updatePassTimes(
   tx: Transaction,
   userId: string,
   premiumUntil: Date,

@@ -5,7 +5,7 @@ import type { Services } from '../services.js';
 import type { User } from '../users/schemas.js';
 import { lockMember } from '../users/service.js';
 import { toUser } from '../users/user.js';
-import { insertRewardPass, savePassTimes } from './queries.js';
+import { insertRewardPass, updatePassTimes } from './queries.js';
 import { verifyWithVendor } from './verifiers.js';
 
 const PASS_DURATION_MS = DAY_MS;
@@ -34,7 +34,7 @@ export async function claimReward(
     }
 
     const nextRewardAt = addMilliseconds(now, REWARD_COOLDOWN_MS);
-    await savePassTimes(tx, userId, premiumUntil, nextRewardAt);
+    await updatePassTimes(tx, userId, premiumUntil, nextRewardAt);
     await publishEvents(tx, [{ type: 'accountChanged', userId }]);
     return toUser({ ...user, premiumUntil, nextRewardAt }, now);
   });

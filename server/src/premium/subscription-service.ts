@@ -10,7 +10,7 @@ import { lockMember } from '../users/service.js';
 import { toUser } from '../users/user.js';
 import {
   lockSubscription,
-  saveSubscription,
+  upsertSubscription,
   selectSubscriptionsToVerify,
   updateSubscriptionEnd,
   type StoredSubscription,
@@ -39,7 +39,7 @@ async function assignSubscription(
   const userIds = [...new Set([userId, previousUserId])].sort();
   for (const id of userIds) await lockUser(tx, id);
 
-  await saveSubscription(tx, userId, subscription, getNextVerificationTime(subscription, now));
+  await upsertSubscription(tx, userId, subscription, getNextVerificationTime(subscription, now));
   for (const id of userIds) {
     if (await updateSubscriptionEnd(tx, id, now)) await publishEvents(tx, [{ type: 'accountChanged', userId: id }]);
   }
@@ -51,7 +51,7 @@ async function assignSubscription(
   }
 }
 
-/** Applies the store's answer to whoever holds the subscription, if anyone does. */
+/** Stores the verified subscription for its current holder. Does nothing if it has none. */
 function updateHeldSubscription({ db, clock }: Services, subscription: StoredSubscription): Promise<void> {
   return db.runTransaction(async (tx) => {
     const userId = await lockSubscription(tx, subscription.providerRef);
@@ -65,13 +65,13 @@ export async function createPurchase(
   { receipt, isRestore }: NewPurchase,
 ): Promise<User> {
   const verified = await verifyWithVendor(services.receiptVerifier, receipt);
-  if (!verified) throw new ApiError('RECEIPT_INVALID', 'the store does not recognise receipt');
+  if (!verified) throw new ApiError('RECEIPT_INVALID', 'receipt is unknown to the store');
 
   const subscription = { ...verified, receipt };
   const now = services.clock.now();
   if (!isSubscriptionActive(subscription, now)) {
     await updateHeldSubscription(services, subscription);
-    throw new ApiError('RECEIPT_INVALID', 'the subscription of receipt has expired or was refunded');
+    throw new ApiError('RECEIPT_INVALID', 'receipt belongs to an expired or refunded subscription');
   }
 
   return services.db.runTransaction(async (tx) => {
@@ -90,7 +90,7 @@ async function verifySubscription(services: Services, stored: StoredSubscription
   await updateHeldSubscription(services, { ...stored, ...(verified ?? { isRefunded: true }) });
 }
 
-/** Picks up renewals, expiries and refunds. A subscription whose verification fails stays due, and stops no other. */
+/** Picks up renewals, expiries and refunds. A subscription whose verification fails stays due; the others proceed. */
 export async function verifyDueSubscriptions(services: Services): Promise<void> {
   const errors: unknown[] = [];
   for (const stored of await selectSubscriptionsToVerify(services.db, services.clock.now())) {

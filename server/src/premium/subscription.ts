@@ -10,7 +10,7 @@ export function isSubscriptionActive({ endsAt, isRefunded }: Subscription, now: 
   return !isRefunded && endsAt > now;
 }
 
-/** When to ask the store about `subscription` again, or null for never. */
+/** Returns the time of the next verification, or null if none is needed. */
 export function getNextVerificationTime({ endsAt, isRefunded }: Subscription, now: Date): Date | null {
   if (isRefunded) return null;
   if (endsAt > now) return findEarliest([endsAt, addMilliseconds(now, REFUND_CHECK_INTERVAL_MS)]);

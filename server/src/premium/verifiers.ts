@@ -1,6 +1,6 @@
 import { ApiError } from '../common/errors.js';
 
-/** A subscription as the store has it now. */
+/** The current state of a subscription in the store. */
 export interface Subscription {
   /** The same for every receipt and renewal of one subscription. */
   providerRef: string;
@@ -17,7 +17,7 @@ export interface Reward {
   userId: string;
 }
 
-/** `verify` resolves to null if the vendor does not recognise `proof`, and rejects if it cannot be asked. */
+/** `verify` resolves to null if the vendor does not recognise `proof`, and rejects if the vendor is unreachable. */
 export interface Verifier<Result> {
   verify(proof: string): Promise<Result | null>;
 }

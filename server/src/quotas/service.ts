@@ -4,7 +4,7 @@ import type { Transaction } from '../db/database.js';
 import { findBlockingUse, insertQuotaUse } from './queries.js';
 import type { Quota } from './quotas.js';
 
-/** Requires the user's lock. A rollback returns the use, so a refused action costs nothing. */
+/** Requires the user's lock. A rollback removes the use, so a failed transaction consumes no quota. */
 export async function consumeQuota(tx: Transaction, userId: string, quota: Quota, now: Date): Promise<void> {
   const windowStart = addMilliseconds(now, -quota.windowMs);
   const blockingUseAt = await findBlockingUse(tx, userId, quota, windowStart);

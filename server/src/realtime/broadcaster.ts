@@ -12,9 +12,9 @@ import type { ContentEvent } from './events.js';
 import { getRestAreaRoom, type SocketServer } from './socket-server.js';
 
 /** Within this period, the minor changes of one post or rest area make one broadcast. */
-const COALESCING_MS = SECOND_MS;
+const COALESCING_PERIOD_MS = SECOND_MS;
 
-export interface Broadcaster {
+interface Broadcaster {
   enqueue(event: ContentEvent): void;
   stop(): Promise<void>;
 }
@@ -96,7 +96,7 @@ export function createBroadcaster(
     enqueue(event) {
       if (isMinorChange(event)) {
         minorEventsById.set('postId' in event ? event.postId : event.restAreaId, event);
-        coalescingTimer ??= setTimeout(flushMinorEvents, COALESCING_MS);
+        coalescingTimer ??= setTimeout(flushMinorEvents, COALESCING_PERIOD_MS);
       } else {
         addToBatch(event);
       }

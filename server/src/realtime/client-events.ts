@@ -52,7 +52,7 @@ export function handleClientEvents(services: Services, io: SocketServer): () => 
   const limiter = createRateLimiter(EVENT_LIMIT, EVENT_WINDOW_SECONDS, 'events per socket');
   const lastEventBySocket = new Map<ClientSocket, Promise<unknown>>();
 
-  /** Runs the events of one socket in turn, so that a leave cannot overtake a join, nor one message another. */
+  /** Runs the events of one socket sequentially, so that they take effect in the order of their arrival. */
   async function runInOrder(socket: ClientSocket, work: () => Promise<object>): Promise<object> {
     const result = (lastEventBySocket.get(socket) ?? Promise.resolve()).then(work, work);
     lastEventBySocket.set(socket, result);

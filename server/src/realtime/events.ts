@@ -23,7 +23,7 @@ export interface RestAreaEvent {
 
 export type ContentEvent = PostEvent | CommentEvent | RestAreaEvent;
 
-/** What one process tells all processes, itself included. Events carry ids only; each process loads the rows. */
+/** Published to all processes, the publisher included. Events carry ids only; each process loads the rows. */
 export type ChangeEvent =
   | ContentEvent
   | { type: 'roomSyncRequired'; restAreaId: string }
@@ -38,7 +38,7 @@ export async function publishEvents(tx: Transaction, events: ChangeEvent[]): Pro
 
 /**
  * Each update is one packet to every socket of its room, so the deletion of an account with a long history would
- * stall all processes. Past a limit, the rooms are told to sync instead.
+ * stall all processes. Above MAX_BROADCAST_UPDATE_COUNT, each room gets one `sync:required` instead.
  */
 export function publishUpdates(tx: Transaction, events: (PostEvent | CommentEvent)[]): Promise<void> {
   if (events.length <= MAX_BROADCAST_UPDATE_COUNT) return publishEvents(tx, events);

@@ -14,8 +14,8 @@ interface ListenerOptions {
   onReconnect(): Promise<void>;
 }
 
-export interface Listener {
-  /** Goes through `onDisconnect` and `onReconnect`, for a caller that has failed to handle an event. */
+interface Listener {
+  /** Reconnects, calling `onDisconnect` and `onReconnect`. For a caller that has failed to handle an event. */
   reset(cause: unknown): void;
   stop(): Promise<void>;
 }
@@ -65,7 +65,7 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
   }
 
   await listen(createClient());
-  // A connection that dies silently delivers no error, so the listener probes it.
+  // A half-open connection emits no error, so the listener probes it.
   const heartbeatTimer = setInterval(() => {
     const client = currentClient;
     client?.query('SELECT 1').catch((error: unknown) => reset(client, error));

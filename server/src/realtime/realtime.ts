@@ -1,16 +1,16 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
-import { listExistingSessionIds } from '../auth/queries.js';
+import { selectExistingSessionIds } from '../auth/queries.js';
 import { MAX_PAYLOAD_BYTES } from '../http/body-limit.js';
 import type { Services } from '../services.js';
 import { createBroadcaster } from './broadcaster.js';
 import { handleClientEvents } from './client-events.js';
 import type { ChangeEvent } from './events.js';
-import { closeOnFlood } from './flood-guard.js';
 import { startListener } from './listener.js';
+import { limitPacketRate } from './packet-limit.js';
 import { getRestAreaRoom, getUserRoom, type SocketServer } from './socket-server.js';
 
-export interface Realtime {
+interface Realtime {
   stop(): Promise<void>;
 }
 
@@ -24,7 +24,7 @@ function disconnectSession(io: SocketServer, userId: string, sessionId: string):
 async function disconnectRevokedSessions({ db }: Services, io: SocketServer): Promise<void> {
   const sockets = [...io.sockets.sockets.values()];
   const sessionIds = sockets.flatMap(({ data }) => data.sessionId ?? []);
-  const existingIds = new Set(await listExistingSessionIds(db, sessionIds));
+  const existingIds = new Set(await selectExistingSessionIds(db, sessionIds));
   for (const socket of sockets) {
     if (socket.data.sessionId && !existingIds.has(socket.data.sessionId)) socket.disconnect(true);
   }
@@ -38,7 +38,7 @@ export async function startRealtime(services: Services, httpServer: HttpServer):
     serveClient: false,
     maxHttpBufferSize: MAX_PAYLOAD_BYTES,
   });
-  io.engine.on('connection', closeOnFlood);
+  io.engine.on('connection', limitPacketRate);
   const waitForClientEvents = handleClientEvents(services, io);
   const broadcaster = createBroadcaster(services, io, (error) => listener.reset(error));
 

@@ -14,7 +14,7 @@ export function createRestAreaCache(db: Queryable, clock: Clock): RestAreaCache 
   let isEnabled = false;
   let cachedLoad: Promise<RestAreaSnapshot> | undefined;
 
-  function evict(load: Promise<RestAreaSnapshot>): void {
+  function evictLoad(load: Promise<RestAreaSnapshot>): void {
     if (cachedLoad === load) cachedLoad = undefined;
   }
 
@@ -27,10 +27,10 @@ export function createRestAreaCache(db: Queryable, clock: Clock): RestAreaCache 
       const snapshot = await load;
       if (!snapshot.expiresAt || now < snapshot.expiresAt) return snapshot;
     } catch (error) {
-      evict(load);
+      evictLoad(load);
       throw error;
     }
-    evict(load);
+    evictLoad(load);
     return getSnapshot();
   }
 

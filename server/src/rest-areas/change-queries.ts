@@ -48,7 +48,7 @@ export async function selectLastChangeTimes(db: Queryable, restAreaIds: string[]
 }
 
 /** Requires the rest area's lock. Returns the status that was announced before. */
-export async function swapAnnouncedStatus(
+export async function updateAnnouncedStatus(
   tx: Transaction,
   restAreaId: string,
   derived: DerivedStatus,
@@ -62,7 +62,7 @@ export async function swapAnnouncedStatus(
   return getOnlyRow(result).previousStatus;
 }
 
-export async function listRestAreaIdsWithWeightChange(db: Queryable, now: Date): Promise<string[]> {
+export async function selectRestAreaIdsWithWeightChange(db: Queryable, now: Date): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>('SELECT id FROM rest_areas WHERE next_weight_change_at <= $1', [now]);
   return rows.map(({ id }) => id);
 }

@@ -3,10 +3,10 @@ import { queueAlert } from '../notifications/outbox.js';
 import { publishEvents } from '../realtime/events.js';
 import type { Services } from '../services.js';
 import {
-  listRestAreaIdsWithWeightChange,
+  selectRestAreaIdsWithWeightChange,
   lockRestArea,
   reserveChangeTimestamps,
-  swapAnnouncedStatus,
+  updateAnnouncedStatus,
 } from './change-queries.js';
 import { selectReportGroups } from './queries.js';
 import { deriveStatus, type StatusTransition } from './status.js';
@@ -31,7 +31,7 @@ export async function recordRestAreaChange(
   changedAt: Date,
 ): Promise<void> {
   const derived = deriveStatus(await selectReportGroups(tx, [restAreaId], changedAt), changedAt);
-  const previousStatus = await swapAnnouncedStatus(tx, restAreaId, derived);
+  const previousStatus = await updateAnnouncedStatus(tx, restAreaId, derived);
   const hasNewStatus = derived.status !== previousStatus;
   if (hasNewStatus) {
     await handleStatusTransition(services, tx, { restAreaId, previousStatus, status: derived.status, changedAt });
@@ -49,7 +49,7 @@ export async function refreshRestArea(services: Services, tx: Transaction, restA
 
 export async function announceWeightChanges(services: Services): Promise<void> {
   const now = services.clock.now();
-  for (const restAreaId of await listRestAreaIdsWithWeightChange(services.db, now)) {
+  for (const restAreaId of await selectRestAreaIdsWithWeightChange(services.db, now)) {
     await services.db.runTransaction(async (tx) => {
       // Another process may have announced this change since the unlocked read.
       const nextWeightChangeAt = (await lockRestArea(tx, restAreaId))?.nextWeightChangeAt;

@@ -76,6 +76,5 @@ export type Congestion = z.infer<typeof congestionSchema>;
 export type OpenState = z.infer<typeof openStateSchema>;
 export type StatusReport = z.infer<typeof statusReportSchema>;
 export type RestAreaPhoto = z.infer<typeof restAreaPhotoSchema>;
-export type RestAreaUpdate = z.infer<typeof restAreaUpdateSchema>;
 export type RestAreaRecord = z.infer<typeof restAreaRecordSchema>;
 export type RestArea = z.infer<typeof restAreaSchema>;

@@ -51,7 +51,7 @@ function getReportedStatus({ congestion, openState }: ReportGroup): Status | nul
   return congestion ? STATUS_BY_CONGESTION[congestion] : openState;
 }
 
-function selectStatus(groups: ReportGroup[], now: Date): Status {
+function determineStatus(groups: ReportGroup[], now: Date): Status {
   const sumWeights = (isIncluded: (group: ReportGroup) => boolean): number =>
     groups.filter(isIncluded).reduce((sum, group) => sum + group.reportCount * getWeight(group, now), 0);
 
@@ -71,7 +71,7 @@ export function deriveStatus(groups: ReportGroup[], now: Date): DerivedStatus {
   const countedGroups = groups
     .filter((group) => getWeight(group, now) > 0)
     .sort((a, b) => b.createdAt.getTime() - a.createdAt.getTime());
-  const status = selectStatus(countedGroups, now);
+  const status = determineStatus(countedGroups, now);
   return {
     status,
     reportCount: countedGroups.reduce((sum, group) => sum + group.reportCount, 0),

@@ -44,7 +44,7 @@ export async function markUserDeleted(db: Queryable, userId: string, now: Date):
   ]);
 }
 
-export async function listDeletedUserIds(db: Queryable): Promise<string[]> {
+export async function selectDeletedUserIds(db: Queryable): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>('SELECT id FROM users WHERE deleted_at IS NOT NULL');
   return rows.map(({ id }) => id);
 }

@@ -5,20 +5,20 @@ import { anonymizeComments } from '../comments/queries.js';
 import { publishCommentUpdates, removeComments } from '../comments/service.js';
 import { addMilliseconds, DAY_MS } from '../common/time.js';
 import { enqueueJob } from '../jobs/job.js';
-import { listMediaIdsOfOwner } from '../media/queries.js';
+import { selectMediaIdsOfOwner } from '../media/queries.js';
 import { eraseMedia } from '../media/service.js';
 import { recordPostChanges } from '../posts/changes.js';
 import { anonymizePosts, markPostsDeleted } from '../posts/write-queries.js';
 import { lockAllRestAreas } from '../rest-areas/change-queries.js';
 import type { Services } from '../services.js';
-import { eraseUser, insertDeletedAccount, listDeletedUserIds, markUserDeleted } from './deletion-queries.js';
+import { eraseUser, insertDeletedAccount, selectDeletedUserIds, markUserDeleted } from './deletion-queries.js';
 import { lockMember } from './service.js';
 
 export const ERASE_DELETED_ACCOUNTS_JOB_NAME = 'erase-deleted-accounts';
 
 const SUBJECT_HASH_RETENTION_MS = 30 * DAY_MS;
 
-/** Does everything that others can observe. The erasure of the remaining rows and files is left to a job. */
+/** Applies every change that is visible through the API. The erasure of the remaining rows and files is left to a job. */
 export function deleteAccount(
   services: Services,
   { userId }: Viewer,
@@ -29,7 +29,7 @@ export function deleteAccount(
     await lockAllRestAreas(tx);
 
     const posts = await anonymizePosts(tx, userId);
-    // A chat message without text has nothing left to show once its photo is gone.
+    // A chat message without text has no content once its photo is detached.
     const postsToDelete = posts.filter((post) => deleteMessages || (post.kind === 'chat' && !post.hasText));
     await markPostsDeleted(
       tx,
@@ -50,8 +50,8 @@ export function deleteAccount(
 }
 
 export async function eraseDeletedAccounts(services: Services): Promise<void> {
-  for (const userId of await listDeletedUserIds(services.db)) {
-    await eraseMedia(services, await listMediaIdsOfOwner(services.db, userId));
+  for (const userId of await selectDeletedUserIds(services.db)) {
+    await eraseMedia(services, await selectMediaIdsOfOwner(services.db, userId));
     await services.db.runTransaction((tx) => eraseUser(tx, userId));
   }
 }

@@ -17,7 +17,7 @@ const SELECT_USER = `
   FROM users WHERE id = $1 AND deleted_at IS NULL`;
 
 /** An SQL expression for the `AuthorRecord` of the user in `idColumn`; NULL for a deleted account. */
-export function selectAuthor(idColumn: string): string {
+export function buildAuthorSql(idColumn: string): string {
   return `(SELECT json_build_object('id', author.id, 'nickname', author.nickname, 'avatarId', author.avatar_id)
            FROM users author WHERE author.id = ${idColumn} AND author.deleted_at IS NULL)`;
 }
@@ -44,7 +44,7 @@ export async function upsertUser(db: Queryable, user: NewUser): Promise<string> 
   return getOnlyRow(result).id;
 }
 
-export async function saveProfile(db: Queryable, user: UserRecord): Promise<void> {
+export async function updateUserProfile(db: Queryable, user: UserRecord): Promise<void> {
   await db.query('UPDATE users SET nickname = $2, avatar_id = $3, language = $4 WHERE id = $1', [
     user.id,
     user.nickname,

@@ -11,7 +11,7 @@ import {
   findUser,
   insertBlock,
   lockUser,
-  saveProfile,
+  updateUserProfile,
   selectBlockedUsers,
   selectContentFilters,
   selectProfileCounts,
@@ -53,7 +53,7 @@ export function updateProfile(services: Services, member: Viewer, update: Profil
     }
 
     const updatedUser = { ...user, nickname, language, avatarId };
-    await saveProfile(tx, updatedUser);
+    await updateUserProfile(tx, updatedUser);
     if (nickname !== user.nickname || avatarId !== user.avatarId) {
       await consumeQuota(tx, user.id, PROFILE_QUOTA, now);
       await recordAuthorChange(services, tx, user.id);

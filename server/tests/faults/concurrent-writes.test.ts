@@ -19,7 +19,7 @@ interface Scene {
 const ACTIONS: Record<string, (scene: Scene) => Promise<TestResponse>> = {
   postStatus: ({ actor, post }) => actor.createStatusPost(post.restAreaId, { congestion: 'full' }),
   postMessage: ({ actor, post }) => actor.createChatPost(post.restAreaId, { text: 'Hello' }),
-  editPost: ({ actor, post }) => actor.patch(`/posts/${post.id}`, { text: 'Edited' }),
+  updatePost: ({ actor, post }) => actor.patch(`/posts/${post.id}`, { text: 'Edited' }),
   deletePost: ({ actor, post }) => actor.delete(`/posts/${post.id}`),
   like: ({ actor, post }) => actor.put(`/posts/${post.id}/like`),
   unlike: ({ actor, post }) => actor.delete(`/posts/${post.id}/like`),

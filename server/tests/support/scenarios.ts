@@ -2,11 +2,9 @@ import { readdir } from 'node:fs/promises';
 import { expectSuccess } from './client.js';
 import type { TestMember, TestServer } from './server.js';
 
-/** Has three new members report the post, which puts it under review. Returns the reporters. */
+/** Has three new members report the post, which puts it under review. */
 export async function putUnderReview(server: TestServer, postId: string) {
-  const reporters = await server.createMembers(3);
-  for (const reporter of reporters) await expectSuccess(reporter.reportPost(postId));
-  return reporters;
+  for (const reporter of await server.createMembers(3)) await expectSuccess(reporter.reportPost(postId));
 }
 
 export function restrictMember(admin: TestMember, member: TestMember, durationDays: number | null = 1) {

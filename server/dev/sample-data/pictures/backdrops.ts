@@ -26,7 +26,7 @@ function drawBuilding({ palette, random }: Canvas, x: number, height: number): s
   const windowColor = palette.hasLights ? '#FFD98A' : '#DCEEFF';
   const windows = drawRange(top + 10, HORIZON_Y - 8, 14, (y) =>
     drawRange(x + 7, x + width - 10, 11, (windowX) =>
-      random.drawChance(0.45) ? drawRect(windowX, y, 5, 6, windowColor, random.pickNumber(0.35, 0.95)) : '',
+      random.pickBoolean(0.45) ? drawRect(windowX, y, 5, 6, windowColor, random.pickNumber(0.35, 0.95)) : '',
     ),
   );
   return drawRect(x, top, width, height, palette.buildings) + windows;

@@ -37,13 +37,13 @@ function drawCarBody(shape: typeof COUPE, color: string): string {
 function drawParkedCar(canvas: Canvas): string {
   const { random } = canvas;
   const body = drawCarBody(random.pickItem([COUPE, COUPE, SEDAN, SEDAN, MINIVAN]), random.pickItem(CAR_COLORS));
-  const car = body + (random.drawChance(0.3) ? drawLight(canvas, 154, -26, 3) : '');
-  return random.drawChance(0.5) ? car : `<g transform="translate(160 0) scale(-1 1)">${car}</g>`;
+  const car = body + (random.pickBoolean(0.3) ? drawLight(canvas, 154, -26, 3) : '');
+  return random.pickBoolean(0.5) ? car : `<g transform="translate(160 0) scale(-1 1)">${car}</g>`;
 }
 
 function drawRow(canvas: Canvas, { y, scale }: (typeof ROWS)[number], occupancy: number): string {
   const spaces = drawRange(canvas.random.pickNumber(-120, 0), WIDTH / scale, 184, (x) => {
-    const car = canvas.random.drawChance(occupancy) ? drawParkedCar(canvas) : '';
+    const car = canvas.random.pickBoolean(occupancy) ? drawParkedCar(canvas) : '';
     return `<g transform="translate(${x} 0)">${drawLine('M-6-24l-10 33h150', '#FFF', 2, 0.3)}${car}</g>`;
   });
   return `<g transform="translate(0 ${y}) scale(${scale})">${spaces}</g>`;

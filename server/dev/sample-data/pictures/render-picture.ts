@@ -17,7 +17,7 @@ function defineHalo(id: string, color: string): string {
     <stop offset="1" stop-color="${color}" stop-opacity="0"/></radialGradient>`;
 }
 
-/** Draws a car park in the light of `takenAt`, and encodes it as JPEG. Call inside `withSvgDecoder`. */
+/** Draws a car park with the palette for the hour of `takenAt`, and encodes it as JPEG. Call inside `withSvgDecoder`. */
 export function renderPicture({ backdrop, occupancy }: Scene, takenAt: Date, random: Random): Promise<Buffer> {
   const palette = random.pickItem(listPalettes(getJapanMinuteOfDay(takenAt) / 60));
   const canvas = { palette, random };
@@ -32,7 +32,7 @@ export function renderPicture({ backdrop, occupancy }: Scene, takenAt: Date, ran
   return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
 }
 
-/** The server blocks the SVG decoder for the whole process, and uploads must find it blocked again afterwards. */
+/** The server blocks the SVG decoder for the whole process. This unblocks it for the duration of `work`. */
 export async function withSvgDecoder<Result>(work: () => Promise<Result>): Promise<Result> {
   const decoder = { operation: ['VipsForeignLoadSvgBuffer'] };
   sharp.unblock(decoder);

@@ -17,7 +17,7 @@ export interface JsonSchema {
   maximum?: number;
 }
 
-export interface Operation {
+interface Operation {
   operationId: string;
   parameters?: { name: string; in: 'path' | 'query'; schema: JsonSchema }[];
   requestBody?: { content: Partial<Record<string, { schema: JsonSchema }>> };
@@ -52,7 +52,7 @@ const MALFORMED_VALUES = [
   JSON.parse('['.repeat(1000) + ']'.repeat(1000)),
 ];
 
-export function resolveSchema(schema: JsonSchema): JsonSchema {
+function resolveSchema(schema: JsonSchema): JsonSchema {
   const name = schema.$ref?.split('/').at(-1);
   return (name && openApiDocument.components.schemas[name]) || schema;
 }

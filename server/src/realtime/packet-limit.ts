@@ -6,10 +6,10 @@ const MAX_PACKETS_PER_WINDOW = 200;
 const WINDOW_MS = 10 * SECOND_MS;
 
 /**
- * Counts packets of every type, below Socket.IO. A refusal is no limit by itself: each one is a reply, which stays in
- * memory if the client does not read.
+ * Closes a connection that exceeds the limit, counting Engine.IO packets of every type. Refusing events does not bound
+ * memory: each refusal is a reply, which stays buffered if the client does not read.
  */
-export function closeOnFlood(connection: ClientSocket['conn']): void {
+export function limitPacketRate(connection: ClientSocket['conn']): void {
   let windowEndMs = 0;
   let packetCount = 0;
   connection.on('packet', () => {
@@ -18,6 +18,7 @@ export function closeOnFlood(connection: ClientSocket['conn']): void {
       windowEndMs = nowMs + WINDOW_MS;
       packetCount = 0;
     }
-    if (++packetCount > MAX_PACKETS_PER_WINDOW) connection.close(true);
+    packetCount += 1;
+    if (packetCount > MAX_PACKETS_PER_WINDOW) connection.close(true);
   });
 }
