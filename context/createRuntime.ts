@@ -69,6 +69,10 @@ export function createRuntime(services: AppServices): Runtime {
     return sessionStore.getState().token;
   }
 
+  function getNowMs(): number {
+    return clockStore.getState().nowMs;
+  }
+
   function onSessionRejected(): void {
     runInBackground(sessionActions.expireSession());
     sessionStore.setState({ isSessionRejected: true });
@@ -87,7 +91,7 @@ export function createRuntime(services: AppServices): Runtime {
   const socket = createSocket(config.apiUrl, getToken);
   const sessionActions = createSessionActions({ api, tokenStorage, sessionStore, draftStore });
   const connectionStore = createConnectionStore(socket, onSessionRejected);
-  const restAreaStore = createRestAreaStore(api, () => clockStore.getState().nowMs);
+  const restAreaStore = createRestAreaStore(api, getNowMs);
   const postStore = createPostStore();
   const postSync = createPostSync({
     api,
@@ -114,7 +118,7 @@ export function createRuntime(services: AppServices): Runtime {
     filterStore: createFilterStore(api, sessionStore),
     overlayStore: createOverlayStore(),
     postStore,
-    purchaseStore: createPurchaseStore({ api, sessionStore, sessionActions }),
+    purchaseStore: createPurchaseStore({ api, sessionStore, sessionActions, getNowMs }),
     pushStore: createPushStore(api, services.pushGateway, sessionStore),
     restAreaStore,
     reportCooldownStore: createReportCooldownStore(),

@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeContext';
-import { hasPremium } from '@/lib/premium';
 import { SECOND_MS } from '@/lib/time';
 import { isClaimRefusal } from '@/stores/purchaseStore';
 
@@ -15,30 +14,28 @@ const CLAIM_RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 function useClaimRetry(): void {
   const { t } = useTranslation();
-  const { clockStore, connectionStore, purchaseStore, sessionActions, sessionStore, runInBackground } = useRuntime();
+  const { connectionStore, purchaseStore, sessionStore, runInBackground } = useRuntime();
   const { showToast, showError } = useToast();
   const isOnline = useStore(connectionStore, ({ status }) => status === 'online');
 
-  const retryClaims = useEffectEvent(async (): Promise<void> => {
-    const { pendingClaims, submitClaims } = purchaseStore.getState();
-    if (!pendingClaims.some(({ userId }) => userId === sessionStore.getState().user?.id)) return;
-    try {
-      await submitClaims();
-      showToast({ type: 'success', message: t('premium.outcomes.activated') });
-    } catch (error) {
-      if (!isClaimRefusal(error)) throw error;
-      // A single-use token is also refused when it was granted and only the response was lost.
-      await sessionActions.refreshUser();
-      if (!hasPremium(sessionStore.getState().user, clockStore.getState().nowMs)) showError(error);
-    }
-  });
-
   useEffect(() => {
+    async function retryClaims(): Promise<void> {
+      const { pendingClaims, submitClaims } = purchaseStore.getState();
+      if (!pendingClaims.some(({ userId }) => userId === sessionStore.getState().user?.id)) return;
+      try {
+        await submitClaims();
+        showToast({ type: 'success', message: t('premium.outcomes.activated') });
+      } catch (error) {
+        if (!isClaimRefusal(error)) throw error;
+        showError(error);
+      }
+    }
+
     if (!isOnline) return;
     runInBackground(retryClaims());
     const retryTimer = setInterval(() => runInBackground(retryClaims()), CLAIM_RETRY_INTERVAL_MS);
     return () => clearInterval(retryTimer);
-  }, [isOnline, runInBackground]);
+  }, [isOnline, purchaseStore, sessionStore, runInBackground, showToast, showError, t]);
 }
 
 function usePremiumInvalidation(): void {

@@ -4,6 +4,7 @@ import { persist } from 'zustand/middleware';
 
 import { hasErrorCode } from '@/api/errors';
 import type { AiteruApi, ErrorCode, User } from '@/api/generated';
+import { getRemainingMs } from '@/lib/premium';
 
 import { createPersistOptions, type PersistedStore } from './persistence';
 import type { SessionActions } from './sessionActions';
@@ -41,21 +42,32 @@ interface PurchaseDependencies {
   api: AiteruApi;
   sessionStore: SessionStore;
   sessionActions: SessionActions;
+  getNowMs: () => number;
 }
 
 export function isClaimRefusal(error: unknown): boolean {
   return REFUSAL_CODES.some((code) => hasErrorCode(error, code));
 }
 
-export function createPurchaseStore({ api, sessionStore, sessionActions }: PurchaseDependencies): PurchaseStore {
+export function createPurchaseStore({
+  api,
+  sessionStore,
+  sessionActions,
+  getNowMs,
+}: PurchaseDependencies): PurchaseStore {
   let submission: Promise<void> | null = null;
 
   async function sendClaim({ type, proof }: PremiumClaim): Promise<User> {
-    const request =
-      type === 'subscription'
-        ? api.createPurchase({ body: { receipt: proof } })
-        : api.claimReward({ body: { rewardToken: proof } });
-    return (await request).data;
+    if (type === 'subscription') return (await api.createPurchase({ body: { receipt: proof } })).data;
+    try {
+      return (await api.claimReward({ body: { rewardToken: proof } })).data;
+    } catch (error) {
+      if (!isClaimRefusal(error)) throw error;
+      // A single-use token is also refused when it was granted and only the response was lost.
+      const { data: user } = await api.getMe();
+      if (getRemainingMs(user.premiumUntil, getNowMs()) === 0) throw error;
+      return user;
+    }
   }
 
   return createStore<PurchaseState>()(

@@ -53,7 +53,7 @@ it('tells the member when a retried receipt is refused', async () => {
   expect(await screen.findByText('The store couldn’t confirm this purchase.')).toBeOnTheScreen();
 });
 
-it('shows no error for a reward whose first response was lost', async () => {
+it('announces a reward whose first response was lost', async () => {
   const { runtime, goOnline } = renderOfflineWithClaim('rewardPass');
   stubApiError(runtime, 'claimReward', new RequestError({ code: 'REWARD_INVALID', message: '' }));
   stubApi(runtime, 'getMe', createUser({ premiumUntil: getMinutesAgo(-600) }));
@@ -61,7 +61,7 @@ it('shows no error for a reward whose first response was lost', async () => {
   await goOnline();
 
   await waitFor(() => expect(runtime.sessionStore.getState().user.premiumUntil).not.toBeNull());
-  expect(runtime.toastStore.getState().toast).toBeNull();
+  expect(runtime.toastStore.getState().toast).toMatchObject({ type: 'success' });
 });
 
 it('invalidates the follows when a pass runs out', async () => {

@@ -1,5 +1,5 @@
 import { NetworkError, RequestError } from '@/api/errors';
-import { createUser } from '@/testing/fixtures';
+import { createUser, getMinutesAgo } from '@/testing/fixtures';
 import { createTestRuntime, stubApi, stubApiError } from '@/testing/runtime';
 
 const user = createUser();
@@ -46,6 +46,23 @@ it('forgets a claim that the server refused', async () => {
   await expect(submitClaims()).rejects.toThrow('RECEIPT_INVALID');
 
   expect(getPendingClaims()).toEqual([]);
+});
+
+describe('a reward token that is refused', () => {
+  function setUpRefusal(premiumUntil: string | null) {
+    const context = setUp({ ...claim, type: 'rewardPass', proof: 'token-1' });
+    stubApiError(context.runtime, 'claimReward', new RequestError({ code: 'REWARD_INVALID', message: '' }));
+    stubApi(context.runtime, 'getMe', createUser({ premiumUntil }));
+    return context;
+  }
+
+  it('counts as granted when the member has a running pass', async () => {
+    await expect(setUpRefusal(getMinutesAgo(-600)).submitClaims()).resolves.toBeUndefined();
+  });
+
+  it('stays refused when the member has none', async () => {
+    await expect(setUpRefusal(null).submitClaims()).rejects.toThrow('REWARD_INVALID');
+  });
 });
 
 it('keeps the claim across a restart', async () => {
