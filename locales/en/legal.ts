@@ -113,7 +113,7 @@ export const legal = {
         items: [
           'Choose Delete account in Profile. At once you are signed out everywhere, your photos stop being shown, and your posts and comments show “Deleted user”. You can choose to delete them too.',
           'Normally within minutes, and always within 30 days, we erase your profile, photos, likes, lists, alert settings, purchase records, your report notes and the copies of your text in reports.',
-          'We keep a SHA-256 hash of your Google identifier, with any restriction and the time of your next free pass, for 30 days or until the restriction ends, so that signing up again resets neither. After a permanent restriction it is kept permanently.',
+          'We keep a SHA-256 hash of your Google identifier, with any restriction and the time of your next free pass, for 30 days or until the restriction ends, so that signing up again resets neither. After a permanent restriction it is kept permanently. For up to 2 hours the times of your recent actions stay with it, for the posting limits.',
         ],
       },
     },
