@@ -1,30 +1,36 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { Post } from '@/api/generated';
+import type { Post, RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { STATUS_WINDOW_MS } from '@/lib/status';
+import { getReportValue, getSupportedStatus, STATUS_WINDOW_MS } from '@/lib/status';
 import { getAgeMs } from '@/lib/time';
 import { getPosts } from '@/stores/postStore';
 
 import { useNowSelector } from './useClock';
 import { useIsPostShown } from './usePost';
 
-/** The newest report with a note among those that count towards the status, live for as long as the caller is mounted. */
-export function useStatusNote(restAreaId: string): Post | undefined {
+/** A note that disagrees with the status is out of date, unless its report is the newest one. */
+function explainsStatus(post: Post, { status, lastReportAt }: RestArea): boolean {
+  const value = getReportValue(post);
+  if (value === null || post.state !== 'visible' || post.text === '') return false;
+  return getSupportedStatus(value) === status || post.createdAt === lastReportAt;
+}
+
+/** The newest report whose note explains the status, live for as long as the caller is mounted. */
+export function useStatusNote(restArea: RestArea): Post | undefined {
   const { postStore, postSync } = useRuntime();
   const isPostShown = useIsPostShown();
   const post = useStore(postStore, (state) =>
-    getPosts(state, state.rooms[restAreaId]?.postIds ?? []).findLast(
-      (candidate) =>
-        candidate.kind === 'status' && candidate.state === 'visible' && candidate.text !== '' && isPostShown(candidate),
+    getPosts(state, state.rooms[restArea.id]?.postIds ?? []).findLast(
+      (candidate) => explainsStatus(candidate, restArea) && isPostShown(candidate),
     ),
   );
   const isCurrent = useNowSelector(
     (nowMs) => post !== undefined && getAgeMs(post.createdAt, nowMs) <= STATUS_WINDOW_MS,
   );
 
-  useEffect(() => postSync.subscribeToRoom(restAreaId), [postSync, restAreaId]);
+  useEffect(() => postSync.subscribeToRoom(restArea.id), [postSync, restArea.id]);
 
   return isCurrent ? post : undefined;
 }

@@ -43,3 +43,8 @@ export function isStatusExpired(restArea: { status: string; lastReportAt: string
 
 /** A member can post one status report per rest area in this time. */
 export const REPORT_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** The status that a report of `value` counts towards. */
+export function getSupportedStatus(value: ReportValue): Exclude<ReportValue, 'empty' | 'normal'> {
+  return value === 'empty' || value === 'normal' ? 'open' : value;
+}

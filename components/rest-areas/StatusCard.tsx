@@ -6,6 +6,7 @@ import type { RestArea } from '@/api/generated';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { Text } from '@/components/common/Text';
+import { ClosureWarning } from '@/components/predictions/ClosureWarning';
 import { StatusChip } from '@/components/status/StatusChip';
 import { useNowSelector } from '@/hooks/useClock';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -45,7 +46,8 @@ export function StatusCard({ restArea, onReportPress }: StatusCardProps): ReactE
           )}
         </View>
       </View>
-      <StatusNote restAreaId={id} />
+      <StatusNote restArea={restArea} />
+      {status !== 'closed' && <ClosureWarning restAreaId={id} />}
       <Divider />
       {isCurrent && supportingReport ? (
         <StatusConfirmation

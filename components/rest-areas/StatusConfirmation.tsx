@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Status, StatusReport } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { IconLine } from '@/components/common/IconLine';
+import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Text } from '@/components/common/Text';
 import { useIsOffline } from '@/hooks/useConnection';
+import { useRestrictionMessage } from '@/hooks/useErrorMessage';
 import { useStatusConfirmation } from '@/hooks/useStatusConfirmation';
 import { spacing } from '@/lib/theme';
 
@@ -25,8 +27,10 @@ export function StatusConfirmation({
 }: StatusConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isRestricted = useRestrictionMessage() !== null;
   const { cooldown, isConfirming, confirmStatus } = useStatusConfirmation(restAreaId, supportingReport);
 
+  if (isRestricted) return <RestrictionNotice />;
   if (cooldown !== null) return <IconLine icon="heart">{t('restAreas.confirm.cooldown', { wait: cooldown })}</IconLine>;
   return (
     <View style={styles.row}>

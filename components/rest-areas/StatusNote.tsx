@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { RestArea } from '@/api/generated';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -14,14 +15,14 @@ import { radii, spacing } from '@/lib/theme';
 import { formatRelativeTime } from '@/lib/time';
 
 interface StatusNoteProps {
-  restAreaId: string;
+  restArea: RestArea;
 }
 
 /** The reason behind the status in a driver's words, such as a queue or the police. It opens that report's thread. */
-export function StatusNote({ restAreaId }: StatusNoteProps): ReactElement | null {
+export function StatusNote({ restArea }: StatusNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const post = useStatusNote(restAreaId);
+  const post = useStatusNote(restArea);
   const age = useNowSelector((nowMs) => (post ? formatRelativeTime(post.createdAt, nowMs, t) : null));
   const reportValue = post && getReportValue(post);
   if (!post || !reportValue) return null;

@@ -23,6 +23,7 @@ export const predictions = {
     someHours: '{{level}} in the hours that have data',
     noData: 'Not enough reports for an estimate yet. Reports made today count from tomorrow.',
   },
+  closureWarning: 'Often closed from about {{time}} on {{weekday}}s',
   closureHistory:
     'Reported closed on <bold>{{closedDayCount}} of the last {{observedDayCount}}</bold> {{weekday}}s, usually from about <bold>{{time}}</bold>',
   method: 'Estimated from drivers’ reports of the last 8 weeks. Events and closures can change the picture.',

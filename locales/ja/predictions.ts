@@ -23,6 +23,7 @@ export const predictions = {
     someHours: 'データのある時間帯は「{{level}}」の見込み',
     noData: '予測に必要な報告がまだありません。今日の報告は明日から反映されます。',
   },
+  closureWarning: '{{weekday}}は{{time}}ごろから閉鎖されがちです',
   closureHistory:
     '{{weekday}}は<bold>直近{{observedDayCount}}回中{{closedDayCount}}回</bold>、閉鎖の報告あり。<bold>{{time}}</bold>ごろからが目安です',
   method: '過去8週間の報告をもとにした予測です。イベントや閉鎖により、実際とは異なる場合があります。',

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Post, RestArea } from '@/api/generated';
 import { createPage } from '@/testing/chatFixtures';
 import { createFullRestArea, createPost, createRestArea, createUser, getMinutesAgo } from '@/testing/fixtures';
+import { createFreeCalendar } from '@/testing/predictionFixtures';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
 
 import { RestAreaScreen } from '../RestAreaScreen';
@@ -63,6 +64,26 @@ it('suggests no alternative to a rest area that has space', async () => {
   expect(screen.queryByText('Open nearby')).not.toBeOnTheScreen();
 });
 
+it('warns beside the status around the usual time of a closure', async () => {
+  const runtime = createTestRuntime();
+  runtime.clockStore.setState({ nowMs: Date.parse('2027-01-09T20:00:00+09:00') });
+  const closureHistory = [{ weekday: 6, closedDayCount: 6, observedDayCount: 8, medianTime: '20:30' }];
+  stubApi(runtime, 'getPredictions', createFreeCalendar('2027-01-09', { closureHistory }));
+
+  renderWithRuntime(<RestAreaScreen restArea={createRestArea()} />, runtime);
+
+  expect(await screen.findByText('Often closed from about 20:30 on Saturdays')).toBeOnTheScreen();
+});
+
+it('shows a restriction in place of the one-tap confirmation', async () => {
+  const runtime = renderScreen(createFullRestArea(2));
+
+  await act(async () => runtime.sessionActions.applyUser(createUser({ isPermanentlyRestricted: true })));
+
+  expect(screen.getByText('Your account is permanently restricted')).toBeOnTheScreen();
+  expect(screen.queryByText('Still full?')).not.toBeOnTheScreen();
+});
+
 describe('the note behind the status', () => {
   const notedReport = createPost({ kind: 'status', congestion: 'full', text: 'Police at the gate' });
 
@@ -84,6 +105,7 @@ describe('the note behind the status', () => {
 
   it.each([
     ['no longer counts', { createdAt: getMinutesAgo(61) }],
+    ['has been overtaken by a different status', { congestion: 'empty' }],
     ['is under review', { state: 'underReview', userId: createUser().id }],
   ] as const)('is left out when its report %s', async (_description, overrides) => {
     await renderWithPosts([{ ...notedReport, ...overrides }]);
