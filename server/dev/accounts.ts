@@ -24,5 +24,5 @@ export async function ensureDevAccounts(services: Services): Promise<void> {
   await services.db.runTransaction((tx) => updateRole(tx, adminId, 'admin'));
 
   const subscriberId = await ensureAccount(services, 'dev:premium', 'Premium');
-  await createPurchase(services, subscriberId, { receipt: AUTO_RENEWING_RECEIPT, isRestore: true });
+  await createPurchase(services, { userId: subscriberId }, { receipt: AUTO_RENEWING_RECEIPT, isRestore: true });
 }

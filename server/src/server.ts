@@ -40,7 +40,8 @@ export async function startServer(services: Services, app: App = createApp(servi
   );
   const connections = new Set<Socket>();
   httpServer.on('connection', (socket) => {
-    connections.add(socket.once('close', () => connections.delete(socket)));
+    connections.add(socket);
+    socket.once('close', () => connections.delete(socket));
   });
   const realtime = await startRealtime(services, httpServer);
 

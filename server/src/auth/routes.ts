@@ -1,14 +1,14 @@
 import { createRouter } from '../http/router.js';
-import { signInWithGoogleRoute, signOutRoute } from './contract.js';
+import * as contract from './contract.js';
 import { signIn, signOut } from './service.js';
 
 export const authRoutes = createRouter();
 
-authRoutes.openapi(signInWithGoogleRoute, async (c) => {
+authRoutes.openapi(contract.signInWithGoogleRoute, async (c) => {
   return c.json(await signIn(c.var.services, c.req.valid('json')), 200);
 });
 
-authRoutes.openapi(signOutRoute, async (c) => {
+authRoutes.openapi(contract.signOutRoute, async (c) => {
   await signOut(c.var.services, c.var.member);
   return c.body(null, 204);
 });

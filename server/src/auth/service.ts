@@ -4,11 +4,18 @@ import { addMilliseconds, DAY_MS } from '../common/time.js';
 import type { Transaction } from '../db/database.js';
 import { publishEvents } from '../realtime/events.js';
 import type { Services } from '../services.js';
-import { restoreFromDeletedAccount } from '../users/deletion-queries.js';
+import { deleteExpiredSubjectHashes, restoreFromDeletedAccount } from '../users/deletion-queries.js';
 import { upsertUser } from '../users/queries.js';
 import { lockMember } from '../users/service.js';
 import { generateNickname, toUser } from '../users/user.js';
-import { deleteSession, hashToken, insertSession, updateSessionExpiry, type SessionReference } from './queries.js';
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  hashToken,
+  insertSession,
+  updateSessionExpiry,
+  type SessionReference,
+} from './queries.js';
 import type { SignInRequest, SignInResult } from './schemas.js';
 import type { Viewer } from './viewer.js';
 
@@ -56,5 +63,12 @@ export function signOut({ db }: Services, member: Viewer): Promise<void> {
   return db.runTransaction(async (tx) => {
     await deleteSession(tx, member.sessionId);
     await publishRevocations(tx, [member]);
+  });
+}
+
+export function deleteExpiredAccountRecords({ db, clock }: Services): Promise<void> {
+  return db.runTransaction(async (tx) => {
+    await publishRevocations(tx, await deleteExpiredSessions(tx, clock.now()));
+    await deleteExpiredSubjectHashes(tx, clock.now());
   });
 }

@@ -20,24 +20,15 @@ export interface CommentRecord extends CommentReference {
   createdAt: Date;
 }
 
-export function toComment({
-  id,
-  postId,
-  userId,
-  author,
-  text,
-  state,
-  idempotencyKey,
-  createdAt,
-}: CommentRecord): Comment {
+export function toComment(record: CommentRecord): Comment {
   return {
-    id,
-    postId,
-    userId,
-    author: author && toAuthor(author),
-    text,
-    state,
-    idempotencyKey,
-    createdAt: createdAt.toISOString(),
+    id: record.id,
+    postId: record.postId,
+    userId: record.userId,
+    author: record.author && toAuthor(record.author),
+    text: record.text,
+    state: record.state,
+    idempotencyKey: record.idempotencyKey,
+    createdAt: record.createdAt.toISOString(),
   };
 }

@@ -61,7 +61,7 @@ export async function listComments(
 ): Promise<CommentPage> {
   if (!canReadThread(await getPostRecord(db, viewer, postId), viewer)) return { comments: [], hasMore: false };
   const { rows, hasMore } = await selectCommentPage(db, viewer?.userId, postId, before);
-  return { comments: rows.reverse().map(toComment), hasMore };
+  return { comments: rows.toReversed().map(toComment), hasMore };
 }
 
 export function createComment(

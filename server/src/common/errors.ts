@@ -77,7 +77,7 @@ export function createNotFoundError(resource: string, id: string): ApiError {
 /** Converts the first issue. A custom issue selects its error code and details through `params`. */
 export function createValidationError({ issues: [issue] }: z.ZodError): ApiError {
   const field = issue?.path.join('.') || undefined;
-  const params: ErrorDetails & { code?: ErrorCode } = (issue?.code === 'custom' && issue.params) || {};
+  const params: ErrorDetails & { code?: ErrorCode } = issue?.code === 'custom' ? (issue.params ?? {}) : {};
   const { code = 'VALIDATION_FAILED', ...details } = params;
   return new ApiError(code, `${field ?? 'input'}: ${issue?.message}`, { field, ...details });
 }

@@ -18,5 +18,9 @@ export function isInFuture(time: Date | null, now: Date): time is Date {
 }
 
 export function findEarliest(times: (Date | null)[]): Date | null {
-  return times.reduce((earliest, time) => (time && (!earliest || time < earliest) ? time : earliest), null);
+  let earliest: Date | null = null;
+  for (const time of times) {
+    if (time !== null && (earliest === null || time < earliest)) earliest = time;
+  }
+  return earliest;
 }

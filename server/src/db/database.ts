@@ -37,10 +37,9 @@ function throwUnavailable(cause: unknown): never {
   throw new ApiError('SERVICE_UNAVAILABLE', 'the database is unavailable', {}, { cause });
 }
 
-function throwQueryError(error: unknown): never {
-  const isStatementError = error instanceof pg.DatabaseError && !UNAVAILABLE_CODE_PATTERN.test(error.code ?? '');
-  if (isStatementError) throw error;
-  throwUnavailable(error);
+/** Whether PostgreSQL rejected the statement itself, which leaves the connection usable. */
+function isStatementError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && !UNAVAILABLE_CODE_PATTERN.test(error.code ?? '');
 }
 
 /** Every method rejects with SERVICE_UNAVAILABLE while PostgreSQL cannot be reached. */
@@ -53,10 +52,11 @@ export function createDatabase(config: DatabaseConfig, logger: Logger): Database
     const query: Queryable['query'] = async (sql, values) => {
       if (isBroken) throwUnavailable(new Error('the connection failed earlier in this transaction'));
       try {
-        return await client.query({ name: getStatementName(sql), text: sql, values }).catch(throwQueryError);
+        return await client.query({ name: getStatementName(sql), text: sql, values });
       } catch (error) {
-        isBroken = error instanceof ApiError;
-        throw error;
+        if (isStatementError(error)) throw error;
+        isBroken = true;
+        throwUnavailable(error);
       }
     };
     try {

@@ -1,9 +1,10 @@
 import { createRouter } from '../http/router.js';
-import { getHealthRoute } from './contract.js';
+import * as contract from './contract.js';
+import { checkHealth } from './service.js';
 
 export const healthRoutes = createRouter();
 
-healthRoutes.openapi(getHealthRoute, async (c) => {
-  await c.get('services').db.query('SELECT 1');
+healthRoutes.openapi(contract.getHealthRoute, async (c) => {
+  await checkHealth(c.var.services);
   return c.json({ status: 'ok' as const }, 200);
 });

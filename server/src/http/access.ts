@@ -7,7 +7,7 @@ type MemberMiddleware = MiddlewareHandler<{ Variables: { viewer: Viewer | null; 
 
 function createAccessMiddleware({ requiresAdmin }: { requiresAdmin: boolean }): MemberMiddleware {
   return async (c, next) => {
-    const viewer = c.get('viewer');
+    const { viewer } = c.var;
     if (!viewer) throw new ApiError('UNAUTHENTICATED', 'this route requires a session token');
     if (requiresAdmin && viewer.role !== 'admin') throw new ApiError('FORBIDDEN', 'this route requires the admin role');
     c.set('member', viewer);

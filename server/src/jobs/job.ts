@@ -12,7 +12,6 @@ export interface Job {
 }
 
 interface EnqueueOptions {
-  payload?: object;
   /** Relative, because the queue schedules by the database's time and not by the injected clock. */
   delayMs?: number;
   /** Replaces the pending job that has the same key. */
@@ -23,10 +22,11 @@ interface EnqueueOptions {
 export async function enqueueJob(
   db: Queryable,
   name: string,
-  { payload = {}, delayMs = 0, jobKey }: EnqueueOptions = {},
+  { delayMs = 0, jobKey }: EnqueueOptions = {},
 ): Promise<void> {
-  await db.query(
-    `SELECT graphile_worker.add_job($1, $2, run_at := now() + $3 * interval '1 millisecond', job_key := $4)`,
-    [name, JSON.stringify(payload), delayMs, jobKey],
-  );
+  await db.query(`SELECT graphile_worker.add_job($1, run_at := now() + $2 * interval '1 ms', job_key := $3)`, [
+    name,
+    delayMs,
+    jobKey,
+  ]);
 }

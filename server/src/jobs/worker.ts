@@ -58,7 +58,7 @@ export function startWorker(services: Services): Worker {
   const pgPool = createPool(config, logger, { max: CONCURRENCY, maxLifetimeSeconds });
   const controller = new AbortController();
   const { signal } = controller;
-  const repeat = (name: string, delayMs: number, work: () => Promise<void>): Promise<void> =>
+  const startLoop = (name: string, delayMs: number, work: () => Promise<void>): Promise<void> =>
     repeatUntilAborted(work, {
       delayMs,
       signal,
@@ -66,8 +66,10 @@ export function startWorker(services: Services): Worker {
     });
 
   const loops = [
-    repeat('job-queue', RESTART_DELAY_MS, () => runQueue(services, pgPool, signal)),
-    ...jobs.flatMap((job) => (job.intervalMs ? [repeat(job.name, job.intervalMs, () => job.run(services, {}))] : [])),
+    startLoop('job-queue', RESTART_DELAY_MS, () => runQueue(services, pgPool, signal)),
+    ...jobs.flatMap((job) =>
+      job.intervalMs ? [startLoop(job.name, job.intervalMs, () => job.run(services, {}))] : [],
+    ),
   ];
 
   return {

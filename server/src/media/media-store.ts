@@ -21,18 +21,18 @@ export function createFileMediaStore(rootDirectory: string): MediaStore {
   const getDirectory = (mediaId: string): string => join(rootDirectory, mediaId.slice(0, 2));
   const getPath = (mediaId: string, size: MediaSize): string => join(getDirectory(mediaId), `${mediaId}.${size}.jpg`);
 
-  async function save(mediaId: string, photo: EncodedPhoto): Promise<void> {
+  async function writeFiles(mediaId: string, photo: EncodedPhoto): Promise<void> {
     await mkdir(getDirectory(mediaId), { recursive: true });
     for (const size of mediaSizeSchema.options) await writeFile(getPath(mediaId, size), photo[size], { flush: true });
   }
 
-  async function remove(mediaId: string): Promise<void> {
+  async function removeFiles(mediaId: string): Promise<void> {
     for (const size of mediaSizeSchema.options) await rm(getPath(mediaId, size), { force: true });
   }
 
   return {
-    save: (mediaId, photo) => save(mediaId, photo).catch(throwStorageError),
+    save: (mediaId, photo) => writeFiles(mediaId, photo).catch(throwStorageError),
     read: (mediaId, size) => readFile(getPath(mediaId, size)).catch(throwStorageError),
-    remove: (mediaId) => remove(mediaId).catch(throwStorageError),
+    remove: (mediaId) => removeFiles(mediaId).catch(throwStorageError),
   };
 }

@@ -1,14 +1,14 @@
 import { createRouter } from '../http/router.js';
-import { getMediaRoute, uploadMediaRoute } from './contract.js';
+import * as contract from './contract.js';
 import { readPhoto, uploadPhoto } from './service.js';
 
 export const mediaRoutes = createRouter();
 
-mediaRoutes.openapi(uploadMediaRoute, async (c) => {
+mediaRoutes.openapi(contract.uploadMediaRoute, async (c) => {
   return c.json({ url: await uploadPhoto(c.var.services, c.var.member, c.req.valid('form').file) }, 201);
 });
 
-mediaRoutes.openapi(getMediaRoute, async (c) => {
+mediaRoutes.openapi(contract.getMediaRoute, async (c) => {
   const { size = 'full' } = c.req.valid('query');
   const bytes = await readPhoto(c.var.services, c.var.viewer, c.req.valid('param').id, size);
   // A shared cache would continue to serve a photo after its post is removed.

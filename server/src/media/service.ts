@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../auth/viewer.js';
 import { ApiError, createNotFoundError } from '../common/errors.js';
+import { addMilliseconds } from '../common/time.js';
 import { canReadPost } from '../posts/visibility.js';
 import { UPLOAD_QUOTA } from '../quotas/quotas.js';
 import { consumeQuota } from '../quotas/service.js';
 import type { Services } from '../services.js';
 import { findUser } from '../users/queries.js';
 import { lockMember, lockUnrestrictedMember } from '../users/service.js';
+import { UPLOAD_LIFETIME_MS } from './attachment.js';
 import { encodePhoto, MAX_PHOTO_BYTES } from './image.js';
-import { deleteMedia, insertMedia, selectMediaUsage, type MediaUsage } from './queries.js';
+import { deleteMedia, insertMedia, selectMediaUsage, selectUnusedMediaIds, type MediaUsage } from './queries.js';
 import type { MediaSize } from './schemas.js';
 import { getMediaUrl } from './urls.js';
 
@@ -63,4 +65,9 @@ export async function readPhoto(
 export async function eraseMedia({ db, mediaStore }: Services, mediaIds: string[]): Promise<void> {
   for (const mediaId of mediaIds) await mediaStore.remove(mediaId);
   await deleteMedia(db, mediaIds);
+}
+
+export async function deleteUnusedMedia(services: Services): Promise<void> {
+  const createdUntil = addMilliseconds(services.clock.now(), -UPLOAD_LIFETIME_MS);
+  await eraseMedia(services, await selectUnusedMediaIds(services.db, createdUntil));
 }

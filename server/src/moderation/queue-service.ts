@@ -1,5 +1,6 @@
 import type { Viewer } from '../auth/viewer.js';
 import { lockComment, removeComments } from '../comments/service.js';
+import type { Transaction } from '../db/database.js';
 import { getPhotoUrls } from '../media/urls.js';
 import { recordPostChanges, removePosts } from '../posts/changes.js';
 import { updateReviewState } from '../posts/write-queries.js';
@@ -20,7 +21,8 @@ function toQueuedReport({ id, reason, note, text, reporter, createdAt }: OpenRep
   return { id, reason, note, text, reporter: reporter && toAuthor(reporter), createdAt: createdAt.toISOString() };
 }
 
-function toQueueItem(item: QueueItemRecord, reports: OpenReportRecord[]): ReportQueueItem {
+function toQueueItem(item: QueueItemRecord, allReports: OpenReportRecord[]): ReportQueueItem {
+  const reports = allReports.filter(({ targetId }) => targetId === item.targetId);
   return {
     targetType: item.targetType,
     targetId: item.targetId,
@@ -39,27 +41,34 @@ function toQueueItem(item: QueueItemRecord, reports: OpenReportRecord[]): Report
 
 export async function getReportQueue({ db }: Services): Promise<ReportQueue> {
   const records = await selectQueueItems(db);
-  const reports = await selectOpenReports(
-    db,
-    records.map(({ targetId }) => targetId),
-  );
+  const targetIds = records.map(({ targetId }) => targetId);
+  const reports = await selectOpenReports(db, targetIds);
   const items = records
-    .map((record) =>
-      toQueueItem(
-        record,
-        reports.filter(({ targetId }) => targetId === record.targetId),
-      ),
-    )
+    .map((record) => toQueueItem(record, reports))
     // Another administrator can close the reports between the two queries.
     .filter((item) => item.reports.length > 0);
   return { items, totalCount: records[0]?.totalCount ?? 0 };
 }
 
-export function dismissReports(
-  services: Services,
+async function resolveReports(
+  { clock }: Services,
+  tx: Transaction,
   admin: Viewer,
   { targetType, targetId }: ReportTarget,
+  status: 'dismissed' | 'actioned',
 ): Promise<void> {
+  await closeReports(tx, [targetId], status);
+  await insertAuditEntry(tx, {
+    actorId: admin.userId,
+    action: status === 'dismissed' ? 'dismissReports' : 'removeContent',
+    targetId,
+    details: { targetType },
+    createdAt: clock.now(),
+  });
+}
+
+export function dismissReports(services: Services, admin: Viewer, target: ReportTarget): Promise<void> {
+  const { targetType, targetId } = target;
   return services.db.runTransaction(async (tx) => {
     if (targetType === 'comment') {
       await lockComment(tx, targetId);
@@ -70,22 +79,12 @@ export function dismissReports(
         await recordPostChanges(services, tx, [post]);
       }
     }
-    await closeReports(tx, [targetId], 'dismissed');
-    await insertAuditEntry(tx, {
-      actorId: admin.userId,
-      action: 'dismissReports',
-      targetId,
-      details: { targetType },
-      createdAt: services.clock.now(),
-    });
+    await resolveReports(services, tx, admin, target, 'dismissed');
   });
 }
 
-export function removeReportedContent(
-  services: Services,
-  admin: Viewer,
-  { targetType, targetId }: ReportTarget,
-): Promise<void> {
+export function removeReportedContent(services: Services, admin: Viewer, target: ReportTarget): Promise<void> {
+  const { targetType, targetId } = target;
   return services.db.runTransaction(async (tx) => {
     if (targetType === 'comment') {
       await removeComments(services, tx, [await lockComment(tx, targetId)]);
@@ -93,13 +92,6 @@ export function removeReportedContent(
       await lockPost(tx, admin, targetId);
       await removePosts(services, tx, [targetId]);
     }
-    await closeReports(tx, [targetId], 'actioned');
-    await insertAuditEntry(tx, {
-      actorId: admin.userId,
-      action: 'removeContent',
-      targetId,
-      details: { targetType },
-      createdAt: services.clock.now(),
-    });
+    await resolveReports(services, tx, admin, target, 'actioned');
   });
 }

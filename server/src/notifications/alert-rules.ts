@@ -11,11 +11,14 @@ const MAX_ALERT_AGE_MS = HOUR_MS;
 
 export type KnownStatus = Exclude<Status, 'unknown'>;
 
-interface StatusChange {
+export interface PreviousState {
   /** The last status other than Unknown, or null if the rest area never had one. */
   lastKnownStatus: KnownStatus | null;
   /** When `lastKnownStatus` changed to Unknown, or null if it was current until this change. */
   unknownSince: Date | null;
+}
+
+interface StatusChange extends PreviousState {
   status: Status;
   changedAt: Date;
 }

@@ -62,8 +62,8 @@ async function sendBatch(services: Services, alerts: SendableAlert[]): Promise<{
   const unregisteredTokens = attempts.filter(({ result }) => result === 'unregistered').map(({ token }) => token);
   const failures = attempts.filter((attempt) => attempt.result === 'failed');
 
-  if (undeliveredAlerts.length > 0)
-    await releaseAlerts(db, undeliveredAlerts, addMilliseconds(clock.now(), RETRY_DELAY_MS));
+  const retryAt = addMilliseconds(clock.now(), RETRY_DELAY_MS);
+  if (undeliveredAlerts.length > 0) await releaseAlerts(db, undeliveredAlerts, retryAt);
   if (unregisteredTokens.length > 0) await deletePushTokens(db, unregisteredTokens);
   if (failures[0]) logger.warn({ err: failures[0].error, failureCount: failures.length }, 'push gateway failed');
   return { isGatewayDown: failures.length > 0 && failures.length === attempts.length };

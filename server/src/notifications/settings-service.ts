@@ -1,8 +1,8 @@
 import type { Viewer } from '../auth/viewer.js';
 import { ApiError } from '../common/errors.js';
 import type { Queryable } from '../db/database.js';
-import { isViewerPremium } from '../premium/entitlement.js';
-import { getRestArea } from '../rest-areas/service.js';
+import { isViewerPremium } from '../premium/entitlement-service.js';
+import { assertRestAreaExists } from '../rest-areas/service.js';
 import type { Services } from '../services.js';
 import { lockMember } from '../users/service.js';
 import { isFollowPaused } from './alert-rules.js';
@@ -39,7 +39,7 @@ export async function followRestArea(
   restAreaId: string,
   update: FollowUpdate,
 ): Promise<Follow> {
-  await getRestArea(services, restAreaId);
+  await assertRestAreaExists(services, restAreaId);
   return services.db.runTransaction(async (tx) => {
     const now = services.clock.now();
     await lockMember(tx, member.userId);

@@ -13,6 +13,12 @@ import {
 } from './read-queries.js';
 import type { Post, PostList, PostPage, PostPageQuery } from './schemas.js';
 
+interface ChangeRange {
+  restAreaId: string;
+  since: Date;
+  lastChangedAt: Date;
+}
+
 function toPostList({ rows, hasMore }: Page<PostRecord>, viewer: Viewer | null): PostList {
   return { posts: rows.map((row) => toPost(row, viewer)), hasMore };
 }
@@ -23,8 +29,28 @@ export async function getPostRecord(db: Queryable, viewer: Viewer | null, postId
   return record;
 }
 
-export async function getPost(db: Queryable, viewer: Viewer | null, postId: string): Promise<Post> {
+export async function loadPost(db: Queryable, viewer: Viewer | null, postId: string): Promise<Post> {
   return toPost(await getPostRecord(db, viewer, postId), viewer);
+}
+
+export function getPost({ db }: Services, viewer: Viewer | null, postId: string): Promise<Post> {
+  return loadPost(db, viewer, postId);
+}
+
+/** Includes redacted posts under review, so that clients correct their cached copies. */
+async function listChanges(
+  db: Queryable,
+  viewer: Viewer | null,
+  { restAreaId, since, lastChangedAt }: ChangeRange,
+): Promise<PostPage> {
+  // The usual case when a phone connects, since it syncs every room.
+  if (since >= lastChangedAt) return { posts: [], hasMore: false, nextSince: lastChangedAt.toISOString() };
+
+  const page = await selectChangesSince(db, viewer?.userId, restAreaId, since);
+  const lastUpdatedAt = page.rows.at(-1)?.updatedAt ?? lastChangedAt;
+  // The last page advances to lastChangedAt, past the changes to posts that the viewer has filtered out.
+  const nextSince = page.hasMore || lastUpdatedAt > lastChangedAt ? lastUpdatedAt : lastChangedAt;
+  return { ...toPostList(page, viewer), nextSince: nextSince.toISOString() };
 }
 
 export async function listPosts(
@@ -37,20 +63,10 @@ export async function listPosts(
   const lastChangedAt = await loadLastChangedAt(restAreaId);
   if (!lastChangedAt) throw createNotFoundError('rest area', restAreaId);
 
-  if (!since) {
-    const page = await selectChatPage(db, viewer, restAreaId, before);
-    page.rows.reverse();
-    return { ...toPostList(page, viewer), nextSince: lastChangedAt.toISOString() };
-  }
+  if (since) return listChanges(db, viewer, { restAreaId, since, lastChangedAt });
 
-  // The usual case when a phone connects, since it syncs every room.
-  if (since >= lastChangedAt) return { posts: [], hasMore: false, nextSince: lastChangedAt.toISOString() };
-
-  // Includes redacted posts under review, so that clients correct their cached copies.
-  const page = await selectChangesSince(db, viewer?.userId, restAreaId, since);
-  const lastUpdatedAt = page.rows.at(-1)?.updatedAt ?? lastChangedAt;
-  const nextSince = page.hasMore || lastUpdatedAt > lastChangedAt ? lastUpdatedAt : lastChangedAt;
-  return { ...toPostList(page, viewer), nextSince: nextSince.toISOString() };
+  const { rows, hasMore } = await selectChatPage(db, viewer, restAreaId, before);
+  return { ...toPostList({ rows: rows.toReversed(), hasMore }, viewer), nextSince: lastChangedAt.toISOString() };
 }
 
 export async function listOwnPosts({ db }: Services, member: Viewer, before: Date | undefined): Promise<PostList> {

@@ -1,7 +1,8 @@
 import { createRouter } from '../http/router.js';
 import * as contract from './contract.js';
+import { setPostHidden, setPostLiked } from './reaction-service.js';
 import { getPost, listHiddenPosts, listOwnPosts, listPosts } from './read-service.js';
-import { createPost, deletePost, updatePost, setPostHidden, setPostLiked } from './write-service.js';
+import { createPost, deletePost, updatePost } from './write-service.js';
 
 export const postRoutes = createRouter();
 
@@ -22,7 +23,7 @@ postRoutes.openapi(contract.listHiddenPostsRoute, async (c) => {
 });
 
 postRoutes.openapi(contract.getPostRoute, async (c) => {
-  return c.json(await getPost(c.var.services.db, c.var.viewer, c.req.valid('param').id), 200);
+  return c.json(await getPost(c.var.services, c.var.viewer, c.req.valid('param').id), 200);
 });
 
 postRoutes.openapi(contract.updatePostRoute, async (c) => {

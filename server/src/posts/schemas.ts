@@ -49,10 +49,13 @@ export const newPostSchema = z
     photoUrl: photoUrlSchema.nullable().optional(),
     idempotencyKey: idempotencyKeySchema,
   })
-  .refine(({ kind, congestion, openState }) => (kind === 'status' ? !congestion !== !openState : true), {
-    message: 'a status post requires exactly one of congestion and openState',
-  })
-  .refine(({ kind, congestion, openState }) => (kind === 'chat' ? !congestion && !openState : true), {
+  .refine(
+    ({ kind, congestion, openState }) => kind !== 'status' || [congestion, openState].filter(Boolean).length === 1,
+    {
+      message: 'a status post requires exactly one of congestion and openState',
+    },
+  )
+  .refine(({ kind, congestion, openState }) => kind !== 'chat' || (!congestion && !openState), {
     message: 'a chat post takes neither congestion nor openState',
   })
   .openapi('NewPost', { description: 'The text of a status post is limited to 200 characters.' });

@@ -3,26 +3,18 @@ import type { Viewer } from '../auth/viewer.js';
 import { ApiError, createNotFoundError, parseInput } from '../common/errors.js';
 import type { Transaction } from '../db/database.js';
 import { attachUpload } from '../media/attachment.js';
-import { CHAT_QUOTA, EDIT_QUOTA, getStatusQuota, LIKE_QUOTA } from '../quotas/quotas.js';
+import { CHAT_QUOTA, EDIT_QUOTA, getStatusQuota } from '../quotas/quotas.js';
 import { consumeQuota } from '../quotas/service.js';
 import { lockRestArea, reserveChangeTimestamps } from '../rest-areas/change-queries.js';
 import type { Services } from '../services.js';
 import { lockMember, lockUnrestrictedMember } from '../users/service.js';
 import { assertNotRestricted } from '../users/user.js';
-import { recordCountChange, recordPostChanges, recordPostCreation, removePosts } from './changes.js';
+import { recordPostChanges, recordPostCreation, removePosts } from './changes.js';
 import { assertPostVisible, toPost, type PostRecord } from './post.js';
 import { findPostByIdempotencyKey } from './read-queries.js';
-import { getPost, getPostRecord } from './read-service.js';
+import { getPostRecord, loadPost } from './read-service.js';
 import { statusNoteSchema, type NewPost, type Post, type PostKind } from './schemas.js';
-import {
-  deleteHide,
-  deleteLike,
-  insertHide,
-  insertLike,
-  insertPost,
-  lockRestAreaOfPost,
-  updatePostText,
-} from './write-queries.js';
+import { insertPost, lockRestAreaOfPost, updatePostText } from './write-queries.js';
 
 const statusContentSchema = z.object({ text: statusNoteSchema });
 
@@ -77,7 +69,7 @@ export async function createPost(
     const createdAt = await reserveChangeTimestamps(tx, restAreaId, services.clock.now());
     const post = await insertPost(tx, { ...newPost, restAreaId, userId, photoId, createdAt });
     await recordPostCreation(services, tx, post, createdAt);
-    return getPost(tx, member, post.id);
+    return loadPost(tx, member, post.id);
   });
 }
 
@@ -92,7 +84,7 @@ export function updatePost(services: Services, member: Viewer, postId: string, t
     await consumeQuota(tx, member.userId, EDIT_QUOTA, services.clock.now());
     await updatePostText(tx, postId, text);
     await recordPostChanges(services, tx, [post]);
-    return getPost(tx, member, postId);
+    return loadPost(tx, member, postId);
   });
 }
 
@@ -100,36 +92,6 @@ export function deletePost(services: Services, member: Viewer, postId: string): 
   return services.db.runTransaction(async (tx) => {
     await lockOwnPost(tx, member, postId);
     await removePosts(services, tx, [postId]);
-    return getPost(tx, member, postId);
-  });
-}
-
-export async function setPostLiked(
-  services: Services,
-  member: Viewer,
-  postId: string,
-  isLiked: boolean,
-): Promise<Post> {
-  // Likes of a popular post queue for its rest area's lock, so the checks come before it and the result after it.
-  // The member's lock guards `post.isLiked`, and a like that races with a deletion is harmless.
-  await services.db.runTransaction(async (tx) => {
-    const now = services.clock.now();
-    await lockUnrestrictedMember(tx, member.userId, now);
-    const post = await getPostRecord(tx, member, postId);
-    assertPostVisible(post);
-    if (post.isLiked === isLiked) return;
-
-    await consumeQuota(tx, member.userId, LIKE_QUOTA, now);
-    await recordCountChange(services, tx, post);
-    await (isLiked ? insertLike(tx, member.userId, postId, now) : deleteLike(tx, member.userId, postId));
-  });
-  return getPost(services.db, member, postId);
-}
-
-export function setPostHidden({ db }: Services, member: Viewer, postId: string, isHidden: boolean): Promise<void> {
-  return db.runTransaction(async (tx) => {
-    await lockMember(tx, member.userId);
-    await getPostRecord(tx, member, postId);
-    await (isHidden ? insertHide(tx, member.userId, postId) : deleteHide(tx, member.userId, postId));
+    return loadPost(tx, member, postId);
   });
 }

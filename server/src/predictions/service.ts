@@ -1,9 +1,9 @@
 import type { Viewer } from '../auth/viewer.js';
 import { addDays, getJapanDate, getWeekday } from '../common/japan-time.js';
 import { addMilliseconds, DAY_MS } from '../common/time.js';
-import { isViewerPremium } from '../premium/entitlement.js';
+import { isViewerPremium } from '../premium/entitlement-service.js';
 import { selectRestAreaRecords } from '../rest-areas/queries.js';
-import { getRestArea } from '../rest-areas/service.js';
+import { assertRestAreaExists } from '../rest-areas/service.js';
 import type { Services } from '../services.js';
 import { getClosureDate, getObservedDays, summarizeClosures } from './closure-history.js';
 import { createEmptyForecast, forecastWeek, getPeakLevel, HISTORY_WEEK_COUNT } from './forecast.js';
@@ -53,7 +53,7 @@ export async function getPredictionCalendar(
 ): Promise<PredictionCalendar> {
   const { db, clock } = services;
   const now = clock.now();
-  await getRestArea(services, restAreaId);
+  await assertRestAreaExists(services, restAreaId);
   const [isPremium, forecasts, firstClosureTimes] = await Promise.all([
     isViewerPremium(db, viewer, now),
     selectForecasts(db, restAreaId),

@@ -1,3 +1,4 @@
+import type { Viewer } from '../auth/viewer.js';
 import { ApiError } from '../common/errors.js';
 import { addMilliseconds, DAY_MS, isInFuture, SECOND_MS } from '../common/time.js';
 import { publishEvents } from '../realtime/events.js';
@@ -13,7 +14,7 @@ const REWARD_COOLDOWN_MS = DAY_MS;
 
 export async function claimReward(
   { db, clock, rewardVerifier }: Services,
-  userId: string,
+  { userId }: Viewer,
   rewardToken: string,
 ): Promise<User> {
   const reward = await verifyWithVendor(rewardVerifier, rewardToken);

@@ -6,9 +6,9 @@ import { createPurchase } from './subscription-service.js';
 export const premiumRoutes = createRouter();
 
 premiumRoutes.openapi(contract.createPurchaseRoute, async (c) => {
-  return c.json(await createPurchase(c.var.services, c.var.member.userId, c.req.valid('json')), 201);
+  return c.json(await createPurchase(c.var.services, c.var.member, c.req.valid('json')), 201);
 });
 
 premiumRoutes.openapi(contract.claimRewardRoute, async (c) => {
-  return c.json(await claimReward(c.var.services, c.var.member.userId, c.req.valid('json').rewardToken), 201);
+  return c.json(await claimReward(c.var.services, c.var.member, c.req.valid('json').rewardToken), 201);
 });

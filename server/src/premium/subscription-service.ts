@@ -1,3 +1,4 @@
+import type { Viewer } from '../auth/viewer.js';
 import { ApiError } from '../common/errors.js';
 import { SECOND_MS } from '../common/time.js';
 import type { Transaction } from '../db/database.js';
@@ -61,7 +62,7 @@ function updateHeldSubscription({ db, clock }: Services, subscription: StoredSub
 
 export async function createPurchase(
   services: Services,
-  userId: string,
+  { userId }: Pick<Viewer, 'userId'>,
   { receipt, isRestore }: NewPurchase,
 ): Promise<User> {
   const verified = await verifyWithVendor(services.receiptVerifier, receipt);

@@ -26,13 +26,13 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
   let currentClient: pg.Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
-  function reset(client: pg.Client | undefined, cause: unknown): void {
+  function resetConnection(client: pg.Client | undefined, cause: unknown): void {
     if (!client || client !== currentClient) return;
     currentClient = undefined;
     logger.warn({ err: cause }, 'event listener disconnected');
     options.onDisconnect();
     void client.end();
-    reconnectTimer = setTimeout(() => void reconnect(), RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(() => void reconnectClient(), RECONNECT_DELAY_MS);
   }
 
   function createClient(): pg.Client {
@@ -42,37 +42,37 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
       connectionTimeoutMillis: timeoutMs,
       query_timeout: timeoutMs,
     });
-    client.on('error', (error) => reset(client, error));
+    client.on('error', (error) => resetConnection(client, error));
     client.on('notification', ({ payload = '' }) => options.onEvent(JSON.parse(payload) as ChangeEvent));
     currentClient = client;
     return client;
   }
 
-  async function listen(client: pg.Client): Promise<void> {
+  async function subscribeToEvents(client: pg.Client): Promise<void> {
     await client.connect();
     await client.query(`LISTEN ${EVENT_CHANNEL}`);
   }
 
-  async function reconnect(): Promise<void> {
+  async function reconnectClient(): Promise<void> {
     const client = createClient();
     try {
-      await listen(client);
+      await subscribeToEvents(client);
       await options.onReconnect();
       logger.info('event listener reconnected');
     } catch (error) {
-      reset(client, error);
+      resetConnection(client, error);
     }
   }
 
-  await listen(createClient());
+  await subscribeToEvents(createClient());
   // A half-open connection emits no error, so the listener probes it.
   const heartbeatTimer = setInterval(() => {
     const client = currentClient;
-    client?.query('SELECT 1').catch((error: unknown) => reset(client, error));
+    client?.query('SELECT 1').catch((error: unknown) => resetConnection(client, error));
   }, timeoutMs / 2);
 
   return {
-    reset: (cause) => reset(currentClient, cause),
+    reset: (cause) => resetConnection(currentClient, cause),
     async stop() {
       clearInterval(heartbeatTimer);
       clearTimeout(reconnectTimer);

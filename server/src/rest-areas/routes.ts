@@ -1,17 +1,17 @@
 import type { RouteConfigToTypedResponse } from '@hono/zod-openapi';
 import { createRouter } from '../http/router.js';
-import { getRestAreaRoute, listRestAreasRoute } from './contract.js';
-import { getRestArea } from './service.js';
+import * as contract from './contract.js';
+import { getRestArea, getRestAreaListJson } from './service.js';
 
 export const restAreaRoutes = createRouter();
 
-restAreaRoutes.openapi(listRestAreasRoute, async (c) => {
-  const { listJson } = await c.get('services').restAreaCache.getSnapshot();
+restAreaRoutes.openapi(contract.listRestAreasRoute, async (c) => {
+  const listJson = await getRestAreaListJson(c.var.services);
   const response = new Response(listJson, { headers: { 'Content-Type': 'application/json' } });
   // The body is serialized once per snapshot, so its type is no longer visible here.
-  return response as unknown as RouteConfigToTypedResponse<typeof listRestAreasRoute>;
+  return response as unknown as RouteConfigToTypedResponse<typeof contract.listRestAreasRoute>;
 });
 
-restAreaRoutes.openapi(getRestAreaRoute, async (c) => {
+restAreaRoutes.openapi(contract.getRestAreaRoute, async (c) => {
   return c.json(await getRestArea(c.var.services, c.req.valid('param').id), 200);
 });

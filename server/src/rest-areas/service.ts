@@ -8,3 +8,12 @@ export async function getRestArea({ restAreaCache }: Services, restAreaId: strin
   if (!restArea) throw createNotFoundError('rest area', restAreaId);
   return restArea;
 }
+
+export async function assertRestAreaExists(services: Services, restAreaId: string): Promise<void> {
+  await getRestArea(services, restAreaId);
+}
+
+/** Returns the serialized response body, which is the same for every viewer. */
+export async function getRestAreaListJson({ restAreaCache }: Services): Promise<Uint8Array<ArrayBuffer>> {
+  return (await restAreaCache.getSnapshot()).listJson;
+}

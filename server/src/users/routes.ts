@@ -1,15 +1,8 @@
 import { createRouter } from '../http/router.js';
+import { blockUser, listBlockedUsers, unblockUser } from './block-service.js';
 import * as contract from './contract.js';
 import { deleteAccount } from './deletion-service.js';
-import {
-  blockUser,
-  getContentFilters,
-  getProfile,
-  getProfileCounts,
-  listBlockedUsers,
-  unblockUser,
-  updateProfile,
-} from './service.js';
+import { getContentFilters, getProfile, getProfileCounts, updateProfile } from './service.js';
 
 export const userRoutes = createRouter();
 

@@ -1,22 +1,13 @@
 import type { Viewer } from '../auth/viewer.js';
-import { ApiError, createNotFoundError } from '../common/errors.js';
+import { ApiError } from '../common/errors.js';
 import type { Transaction } from '../db/database.js';
 import { attachUpload } from '../media/attachment.js';
 import { recordAuthorChange } from '../posts/changes.js';
 import { PROFILE_QUOTA } from '../quotas/quotas.js';
 import { consumeQuota } from '../quotas/service.js';
 import type { Services } from '../services.js';
-import {
-  deleteBlock,
-  findUser,
-  insertBlock,
-  lockUser,
-  updateUserProfile,
-  selectBlockedUsers,
-  selectContentFilters,
-  selectProfileCounts,
-} from './queries.js';
-import type { Author, ContentFilters, ProfileCounts, ProfileUpdate, User } from './schemas.js';
+import { findUser, lockUser, updateUserProfile, selectContentFilters, selectProfileCounts } from './queries.js';
+import type { ContentFilters, ProfileCounts, ProfileUpdate, User } from './schemas.js';
 import { assertNotRestricted, toAuthor, toUser, type UserRecord } from './user.js';
 
 /** The account can be deleted between the authentication of a request and its queries. */
@@ -68,21 +59,4 @@ export function getContentFilters({ db }: Services, member: Viewer): Promise<Con
 
 export function getProfileCounts({ db }: Services, member: Viewer): Promise<ProfileCounts> {
   return selectProfileCounts(db, member.userId, member.role === 'admin');
-}
-
-export async function listBlockedUsers({ db }: Services, member: Viewer): Promise<Author[]> {
-  return (await selectBlockedUsers(db, member.userId)).map(toAuthor);
-}
-
-export async function blockUser({ db, clock }: Services, member: Viewer, userId: string): Promise<void> {
-  if (userId === member.userId) throw new ApiError('FORBIDDEN', 'a member cannot block their own account');
-  await db.runTransaction(async (tx) => {
-    await lockMember(tx, member.userId);
-    if (!(await findUser(tx, userId))) throw createNotFoundError('user', userId);
-    await insertBlock(tx, member.userId, userId, clock.now());
-  });
-}
-
-export function unblockUser({ db }: Services, member: Viewer, userId: string): Promise<void> {
-  return deleteBlock(db, member.userId, userId);
 }
