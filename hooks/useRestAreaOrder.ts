@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 import { sortByDistance, sortByFeaturedOrder, sortByName, type SortMode } from '@/lib/restAreaOrder';
-import type { Coordinates } from '@/services/types';
+import { MINUTE_MS } from '@/lib/time';
+import type { Coordinates, LocationResult } from '@/services/types';
 
 import { useSetting } from './useSetting';
 
 const LOCATION_QUERY_KEY = ['location'];
+const LOCATION_REFRESH_INTERVAL_MS = MINUTE_MS;
+
+/** A tunnel gives no position, so the previous one is kept for this long. */
+const MAX_LOCATION_AGE_MS = 10 * MINUTE_MS;
 
 export interface RestAreaOrder {
   /** The order on screen, which is `name` while distance sorting has no location. */
@@ -34,9 +39,21 @@ export function useRestAreaOrder(): RestAreaOrder {
       setSortMode('distance');
     },
   });
+
+  /** Rejects to leave the query with its previous position. */
+  async function refreshLocation(): Promise<LocationResult> {
+    const result = await services.location.getLocation({ canPrompt: false });
+    const previous = queryClient.getQueryState<LocationResult>(LOCATION_QUERY_KEY);
+    const hasRecentPosition =
+      previous?.data?.type === 'located' && Date.now() - previous.dataUpdatedAt < MAX_LOCATION_AGE_MS;
+    if (result.type === 'unavailable' && hasRecentPosition) throw new Error('no position is available');
+    return result;
+  }
+
   const locationQuery = useQuery({
     queryKey: LOCATION_QUERY_KEY,
-    queryFn: () => services.location.getLocation({ canPrompt: false }),
+    queryFn: refreshLocation,
+    refetchInterval: LOCATION_REFRESH_INTERVAL_MS,
     enabled: isDistanceMode,
     staleTime: Infinity,
   });

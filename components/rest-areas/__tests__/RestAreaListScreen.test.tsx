@@ -70,6 +70,37 @@ it('sorts by distance', async () => {
   await waitFor(() => expect(getListedNames()).toEqual(['Umihotaru', 'Daikoku', 'Shibaura']));
 });
 
+describe('distance sorting on the move', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function travel(minutes: number, nextResult: LocationResult) {
+    const getLocation = renderWithLocation({ type: 'located', coordinates: { lat: 35.46, lng: 139.9 } });
+    selectNearest();
+    await screen.findByRole('button', { name: 'Sort: Nearest' });
+    getLocation.mockResolvedValue(nextResult);
+    await act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
+  }
+
+  it('follows the position', async () => {
+    await travel(2, { type: 'located', coordinates: { lat: 35.64, lng: 139.68 } });
+
+    expect(getListedNames()[0]).toBe('Shibaura');
+  });
+
+  it('keeps its order through a tunnel', async () => {
+    await travel(5, { type: 'unavailable' });
+
+    expect(getListedNames()[0]).toBe('Umihotaru');
+  });
+
+  it('gives up a position that is over 10 minutes old', async () => {
+    await travel(12, { type: 'unavailable' });
+
+    expect(screen.getByText(/Can’t find your location/)).toBeOnTheScreen();
+  });
+});
+
 it('sorts alphabetically when the location permission is denied', async () => {
   renderWithLocation({ type: 'denied' });
 
