@@ -37,6 +37,10 @@ describe('formatShortAge', () => {
   ])('formats %s as "%s"', (instant, expectedText) => {
     expect(formatShortAge(instant, NOW_MS, t)).toBe(expectedText);
   });
+
+  it('writes a Japanese date that cannot be read as a count of spaces', () => {
+    expect(formatShortAge('2027-01-07T16:00:00Z', NOW_MS, createI18n('ja').t)).toBe('1月8日');
+  });
 });
 
 describe('formatDuration', () => {

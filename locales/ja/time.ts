@@ -6,7 +6,7 @@ export const time = {
   minutes: '{{minutes}}分',
   hours: '{{hours}}時間',
   hoursMinutes: '{{hours}}時間{{minutes}}分',
-  short: { now: 'いま', minutes: '{{minutes}}分前', hours: '{{hours}}時間前', datePattern: 'M/D' },
+  short: { now: 'いま', minutes: '{{minutes}}分前', hours: '{{hours}}時間前', datePattern: 'M月D日' },
   dateTimePattern: 'M月D日 HH:mm',
   yearDateTimePattern: 'YYYY年M月D日 HH:mm',
 };
