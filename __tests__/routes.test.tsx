@@ -114,8 +114,10 @@ describe('a tapped alert', () => {
     await launchApp(createAppRuntime({ services: { pushGateway } }), 'aiteru://rest-areas/oi');
 
     await act(async () => pushGateway.deliverAlert(TAPPED_ALERT));
-
     expect(getHeading('Daikoku')).toBeOnTheScreen();
+
+    act(() => router.back());
+    expect(getHeading('Oi')).toBeOnTheScreen();
   });
 });
 
@@ -132,7 +134,9 @@ it('recovers from an error in a screen on Retry', async () => {
   expect(screen.getByRole('button', { name: /^Daikoku,/ })).toBeOnTheScreen();
 });
 
-(Platform.OS === 'android' ? describe : describe.skip)("Android's Back", () => {
+describe("Android's Back", () => {
+  if (Platform.OS !== 'android') return;
+
   async function editNickname() {
     await launchApp(createAppRuntime({ user: createUser() }), 'aiteru://profile/edit');
     await act(async () => fireEvent.changeText(screen.getByLabelText('Nickname'), 'Mio2'));
@@ -155,7 +159,7 @@ it('recovers from an error in a screen on Retry', async () => {
     expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Mio2');
   });
 
-  it('exits from Welcome, and leaves the screen beneath it alone', async () => {
+  it('exits from Welcome instead of closing the screen beneath it', async () => {
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
     const runtime = createAppRuntime();
     runtime.settingsStore.setState({ hasSeenWelcome: false });
