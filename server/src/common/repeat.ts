@@ -6,6 +6,15 @@ interface RepeatOptions {
   onError: (error: unknown) => void;
 }
 
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+async function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  try {
+    await setTimeout(delayMs, undefined, { signal });
+  } catch (error) {
+    if (!signal.aborted) throw error;
+  }
+}
+
 /** Runs `work` again `delayMs` after each completion or failure. Resolves after the run during which `signal` aborts. */
 export async function repeatUntilAborted(
   work: () => Promise<void>,
@@ -14,11 +23,9 @@ export async function repeatUntilAborted(
   while (!signal.aborted) {
     try {
       await work();
-      await setTimeout(delayMs, undefined, { signal });
     } catch (error) {
-      if (signal.aborted) return;
-      onError(error);
-      await setTimeout(delayMs);
+      if (!signal.aborted) onError(error);
     }
+    await waitForDelay(delayMs, signal);
   }
 }
