@@ -1,4 +1,4 @@
-import { getOnlyRow, type Transaction } from '../../src/db/database.js';
+import { getOnlyRow, type Queryable, type Transaction } from '../../src/db/database.js';
 import type { Congestion, OpenState } from '../../src/rest-areas/schemas.js';
 
 export interface SamplePost {
@@ -45,8 +45,8 @@ export async function moveSamplePost(tx: Transaction, post: SamplePost, now: Dat
 }
 
 /** A photo that this replaces is left to the job that deletes unused media. */
-export async function attachSamplePhoto(tx: Transaction, postId: string, mediaId: string): Promise<void> {
-  await tx.query(
+export async function attachSamplePhoto(db: Queryable, postId: string, mediaId: string): Promise<void> {
+  await db.query(
     `WITH attached AS (UPDATE media SET was_attached = true WHERE id = $2)
      UPDATE posts SET photo_id = $2 WHERE id = $1`,
     [postId, mediaId],

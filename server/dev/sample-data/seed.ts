@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { insertComment } from '../../src/comments/queries.js';
 import { addMilliseconds, MINUTE_MS } from '../../src/common/time.js';
 import type { Transaction } from '../../src/db/database.js';
-import { encodePhoto } from '../../src/media/image.js';
-import { insertMedia } from '../../src/media/queries.js';
 import { insertReport } from '../../src/moderation/report-queries.js';
 import { AUTO_HIDE_REPORTER_COUNT } from '../../src/moderation/report-service.js';
 import { upsertFollow } from '../../src/notifications/settings-queries.js';
@@ -16,9 +14,8 @@ import type { Services } from '../../src/services.js';
 import { upsertUser } from '../../src/users/queries.js';
 import { generateHistory } from './history.js';
 import { REGULAR_MEMBERS, REST_AREAS_FOLLOWED_BY_MIO, SAMPLE_MEMBERS, type MemberIds } from './members.js';
-import { renderPicture, withSvgDecoder } from './pictures/render-picture.js';
-import { attachSamplePhoto, insertSamplePosts, moveSamplePost, type SamplePost } from './queries.js';
-import { createRandom } from './random.js';
+import { seedPhotos } from './photos.js';
+import { insertSamplePosts, moveSamplePost, type SamplePost } from './queries.js';
 import { RECENT_POSTS, type RecentPost } from './recent-posts.js';
 
 const REPLY_INTERVAL_MS = 2 * MINUTE_MS;
@@ -104,32 +101,13 @@ async function seedRecentPosts(
   return posts;
 }
 
-/** Every run draws the photos again, in the light of their new time of day. */
-async function seedPhotos({ services, tx, now }: SeedContext, posts: SeededPost[]): Promise<void> {
-  const postsWithPhoto = posts.flatMap((post) =>
-    post.photo ? [{ ...post, scene: post.photo, mediaId: randomUUID() }] : [],
-  );
-  await withSvgDecoder(() =>
-    Promise.all(
-      postsWithPhoto.map(async ({ scene, createdAt, idempotencyKey, mediaId }) => {
-        const picture = await renderPicture(scene, createdAt, createRandom(idempotencyKey));
-        await services.mediaStore.save(mediaId, await encodePhoto(picture));
-      }),
-    ),
-  );
-  for (const { id, userId, mediaId } of postsWithPhoto) {
-    await insertMedia(tx, mediaId, userId, now);
-    await attachSamplePhoto(tx, id, mediaId);
-  }
-}
-
 /**
  * Call before the server listens. A later run adds only the history that is missing, and moves the recent posts
  * forward to the present.
  */
 export async function seedSampleData(services: Services): Promise<void> {
   const now = services.clock.now();
-  await services.db.runTransaction(async (tx) => {
+  const seededPosts = await services.db.runTransaction(async (tx) => {
     const context = { services, tx, now, memberIds: await seedMembers(tx, now) };
     await lockAllRestAreas(tx);
     await seedHistory(context);
@@ -138,9 +116,13 @@ export async function seedSampleData(services: Services): Promise<void> {
     for (const [restAreaId, recentPosts] of Object.entries(RECENT_POSTS)) {
       posts.push(...(await seedRecentPosts(context, restAreaId, recentPosts)));
     }
-    await seedPhotos(context, posts);
-    for (const restAreaId of REST_AREAS_FOLLOWED_BY_MIO)
+    for (const restAreaId of REST_AREAS_FOLLOWED_BY_MIO) {
       await upsertFollow(tx, context.memberIds.mio, restAreaId, {}, now);
+    }
+    return posts;
   });
+  await seedPhotos(services, seededPosts);
+  // The transaction's events preceded the photos.
+  services.restAreaCache.invalidate();
   await generatePredictions(services);
 }
