@@ -49,7 +49,7 @@ describe('the Google ID token verifier', () => {
     await expect(verifier.verify(await createToken())).rejects.toMatchObject({ code: 'INVALID_ID_TOKEN' });
   });
 
-  it('does not blame the token when the keys cannot be fetched', async () => {
+  it('rejects with SERVICE_UNAVAILABLE when the keys cannot be fetched', async () => {
     const verifier = await createVerifier(500);
 
     await expect(verifier.verify(await signToken({}))).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { createClient } from '../support/client.js';
-import { runTimes } from '../support/scenarios.js';
+import { createClient, expectSuccess } from '../support/client.js';
+import { runConcurrently } from '../support/scenarios.js';
 import { it } from '../support/server.js';
 
 describe('sign-in', () => {
@@ -14,7 +14,7 @@ describe('sign-in', () => {
   });
 
   it('creates one account for concurrent first sign-ins', async ({ server }) => {
-    const responses = await runTimes(8, () => server.guest.post('/auth/google', { idToken: 'dev:aki' }));
+    const responses = await runConcurrently(8, () => server.guest.post('/auth/google', { idToken: 'dev:aki' }));
 
     expect(new Set(responses.map(({ body }) => body.user.id)).size).toBe(1);
     expect(responses.filter(({ body }) => body.isNew)).toHaveLength(1);
@@ -27,7 +27,7 @@ describe('sign-in', () => {
   });
 
   it('does not expose the subject', async ({ server }) => {
-    const { body } = await server.guest.post('/auth/google', { idToken: 'dev:secret-subject' });
+    const body = await expectSuccess(server.guest.post('/auth/google', { idToken: 'dev:secret-subject' }));
 
     expect(JSON.stringify(body)).not.toContain('secret-subject');
   });
@@ -66,15 +66,23 @@ describe('a session', () => {
     expect(await createClient(server.baseUrl, 'unknown').get('/rest-areas')).toMatchObject({ status: 401 });
   });
 
-  it('is deleted and disconnected by the cleanup job once it has expired', async ({ server, member }) => {
-    const socket = await member.connectSocket();
+  it('is deleted by the cleanup job once it has expired', async ({ server }) => {
+    await server.createMember();
     server.clock.advanceDays(90);
     const activeMember = await server.createMember();
 
     await server.runJob('delete-expired-account-records');
 
-    await socket.waitForDisconnect();
     expect(await server.queryRows('SELECT user_id FROM sessions')).toEqual([{ user_id: activeMember.id }]);
+  });
+
+  it('is disconnected by the cleanup job once it has expired', async ({ server, member }) => {
+    const socket = await member.connectSocket();
+    server.clock.advanceDays(90);
+
+    await server.runJob('delete-expired-account-records');
+
+    await socket.waitForDisconnect();
   });
 });
 
@@ -85,7 +93,7 @@ describe('sign-out', () => {
     expect(await member.get('/me')).toMatchObject({ status: 401 });
   });
 
-  it("disconnects that session's sockets, and leaves the member's other session alone", async ({ server, member }) => {
+  it('disconnects the sockets of that session only', async ({ server, member }) => {
     const otherSession = await server.createMember(member.name);
     const socket = await member.connectSocket();
     const otherSocket = await otherSession.connectSocket();

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import type { Comment } from '../../src/comments/schemas.js';
-import { runTimes } from '../support/scenarios.js';
+import { runConcurrently } from '../support/scenarios.js';
 import { it as baseIt } from '../support/server.js';
 
 const it = baseIt.extend<{ postId: string }>({
@@ -18,7 +18,7 @@ describe('a new comment', () => {
   });
 
   it('is created once for a repeated idempotency key', async ({ member, postId }) => {
-    const responses = await runTimes(3, () => member.createComment(postId, 'Thanks', 'key-1'));
+    const responses = await runConcurrently(3, () => member.createComment(postId, 'Thanks', 'key-1'));
 
     expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
     expect((await member.get(`/posts/${postId}`)).body.commentCount).toBe(1);
@@ -79,7 +79,7 @@ describe('a deleted comment', () => {
     await member.addComment(postId);
     const { id } = await member.addComment(postId);
 
-    await runTimes(3, () => member.delete(`/comments/${id}`));
+    await runConcurrently(3, () => member.delete(`/comments/${id}`));
 
     expect((await member.get(`/posts/${postId}`)).body.commentCount).toBe(1);
   });

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import type { Post } from '../../src/posts/schemas.js';
 import type { TestResponse } from '../support/client.js';
-import { runTimes } from '../support/scenarios.js';
+import { runConcurrently } from '../support/scenarios.js';
 import { it, type TestMember, type TestServer } from '../support/server.js';
 
 const MEMBER_COUNT = 5;
 const REST_AREA_IDS = ['daikoku', 'umihotaru'];
 
-interface Scene {
+interface ActionContext {
   actor: TestMember;
   admin: TestMember;
   /** A post of any member, with a comment on it. */
@@ -16,7 +16,7 @@ interface Scene {
   commentId: string;
 }
 
-const ACTIONS: Record<string, (scene: Scene) => Promise<TestResponse>> = {
+const ACTIONS: Record<string, (context: ActionContext) => Promise<TestResponse>> = {
   postStatus: ({ actor, post }) => actor.createStatusPost(post.restAreaId, { congestion: 'full' }),
   postMessage: ({ actor, post }) => actor.createChatPost(post.restAreaId, { text: 'Hello' }),
   updatePost: ({ actor, post }) => actor.patch(`/posts/${post.id}`, { text: 'Edited' }),
@@ -42,28 +42,34 @@ const memberIndexes = fc.nat(MEMBER_COUNT - 1);
 const steps = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), memberIndexes, memberIndexes);
 const ROUNDS = fc.sample(fc.array(steps, { minLength: 40, maxLength: 40 }), { seed: 1, numRuns: 6, unbiased: true });
 
-function createScenes(server: TestServer, admin: TestMember) {
-  return runTimes(MEMBER_COUNT, async (index): Promise<Scene> => {
+function createActionContexts(server: TestServer, admin: TestMember) {
+  return runConcurrently(MEMBER_COUNT, async (index): Promise<ActionContext> => {
     const actor = await server.createMember();
     const post = await actor.addStatus(REST_AREA_IDS[index % 2] ?? '', { congestion: 'normal' });
     return { actor, admin, post, commentId: (await actor.addComment(post.id)).id };
   });
 }
 
-/** Sends each round's requests at once, and runs `job` again and again meanwhile. Returns the server errors. */
+/**
+ * Sends each round's requests concurrently, and calls `runJob` after each account deletion. Returns the responses that
+ * no interleaving explains: server errors, and the 400 of an action whose request is malformed.
+ */
 async function runRounds(server: TestServer, admin: TestMember, runJob?: () => Promise<unknown>) {
   const responses = [];
   for (const round of ROUNDS) {
-    const scenes = await createScenes(server, admin);
+    const contexts = await createActionContexts(server, admin);
     server.clock.advanceMinutes(10);
     const requests = round.map(async ([name, actorIndex, targetIndex]) => {
-      const response = await ACTIONS[name]?.({ ...scenes[targetIndex], actor: scenes[actorIndex]?.actor } as Scene);
+      const response = await ACTIONS[name]?.({
+        ...contexts[targetIndex],
+        actor: contexts[actorIndex]?.actor,
+      } as ActionContext);
       if (name.startsWith('deleteAccount')) await runJob?.();
       return { name, status: response?.status ?? 0 };
     });
     responses.push(...(await Promise.all(requests)));
   }
-  return responses.filter(({ status }) => status >= 500);
+  return responses.filter(({ status }) => status >= 500 || status === 400);
 }
 
 describe('concurrent posting, likes, moderation and account deletion', () => {
@@ -75,6 +81,7 @@ describe('concurrent posting, likes, moderation and account deletion', () => {
   it('keep the counts exact', async ({ server, admin }) => {
     await runRounds(server, admin);
 
+    expect(await server.queryRows('SELECT FROM likes')).not.toEqual([]);
     const postsWithWrongCounts = await server.queryRows(
       `SELECT id FROM posts p
        WHERE like_count <> (SELECT count(*) FROM likes WHERE post_id = p.id)

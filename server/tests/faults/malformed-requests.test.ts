@@ -27,12 +27,14 @@ const routes = Object.entries(openApiDocument.paths).flatMap(([path, operations]
   }),
 );
 
-const toText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
+const formatParameter = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
 
 function formatUrl({ path }: Route, parameters: Fields) {
   const entries = Object.entries(parameters).filter(([, value]) => value !== undefined);
-  const query = entries.filter(([name]) => !path.includes(`{${name}}`)).map(([name, value]) => [name, toText(value)]);
-  const pathname = path.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(toText(parameters[name] ?? null)));
+  const query = entries
+    .filter(([name]) => !path.includes(`{${name}}`))
+    .map(([name, value]) => [name, formatParameter(value)]);
+  const pathname = path.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(formatParameter(parameters[name] ?? null)));
   return `${pathname}?${new URLSearchParams(query as [string, string][])}`;
 }
 
@@ -51,9 +53,18 @@ async function createTargets(server: ServerProcess, { path, operationId }: Route
   const collection = /([\w-]+)\/{id}/.exec(path)?.[1] ?? '';
   const knownValues: KnownValues = {
     ...(collection && { id: idsByCollection[collection] ?? restAreaId }),
-    ...{ restAreaId, userId: member.id, targetType: 'post', targetId: post.id },
-    ...{ kind: 'chat', congestion: null, openState: null, photoUrl: null, avatarUrl: null },
-    ...{ officialUrl: 'https://example.com', idToken: 'dev:driver', receipt: 'dev-receipt:1' },
+    restAreaId,
+    userId: member.id,
+    targetType: 'post',
+    targetId: post.id,
+    kind: 'chat',
+    congestion: null,
+    openState: null,
+    photoUrl: null,
+    avatarUrl: null,
+    officialUrl: 'https://example.com',
+    idToken: 'dev:driver',
+    receipt: 'dev-receipt:1',
     rewardToken: `dev-reward:${admin.id}:1`,
   };
   return { admin, knownValues };

@@ -3,14 +3,14 @@ import { describe, expect } from 'vitest';
 import { ApiError } from '../../src/common/errors.js';
 import { expectSuccess } from '../support/client.js';
 import { createImage } from '../support/images.js';
-import { listMediaFiles, runTimes } from '../support/scenarios.js';
+import { listMediaFiles, runConcurrently } from '../support/scenarios.js';
 import { it, startTestServer, type TestMember, type TestServer } from '../support/server.js';
 
 async function uploadPhoto(member: TestMember) {
   return member.uploadFile(await createImage().jpeg().toBuffer());
 }
 
-/** Puts a file in the directory's place, since permissions do not bind root. */
+/** Replaces the directory with a file, because permissions do not apply to root. */
 async function makeUnwritable({ mediaDirectory }: TestServer) {
   await rm(mediaDirectory, { recursive: true });
   await writeFile(mediaDirectory, '');
@@ -66,7 +66,7 @@ describe('an upload', () => {
   it('that waits for the storage holds no database connection', async () => {
     const server = await startTestServer({ env: { DATABASE_POOL_SIZE: '2' } });
     const saving = pauseSaving(server);
-    const uploads = runTimes(2, async () => uploadPhoto(await server.createMember()));
+    const uploads = runConcurrently(2, async () => uploadPhoto(await server.createMember()));
     await saving.waitForWrites(2);
 
     const response = await server.guest.get('/health');

@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 import type { RecordedPush } from '../../dev/fake-push-gateway.js';
+import { createFollower } from '../support/alerts.js';
 import { expectSuccess } from '../support/client.js';
-import { countStatuses, runTimes } from '../support/scenarios.js';
+import { countStatuses, runConcurrently } from '../support/scenarios.js';
 import { it as baseIt, type ServerProcess } from './support/deployment.js';
 
 // The tests share the processes, so each uses its own members and reports on its own rest area.
@@ -19,7 +20,9 @@ describe('two processes on one database', () => {
     const members = await Promise.all([...processes, ...processes].map((server) => server.createMember()));
 
     await Promise.all(
-      members.map((member) => runTimes(10, () => expectSuccess(member.createChatPost('hakozaki', { text: 'Hello' })))),
+      members.map((member) =>
+        runConcurrently(10, () => expectSuccess(member.createChatPost('hakozaki', { text: 'Hello' }))),
+      ),
     );
 
     const { body } = await processes[0].guest.get('/rest-areas/hakozaki/posts');
@@ -79,7 +82,7 @@ describe('two processes on one database', () => {
   it("share a member's rate limit", async ({ processes: [first, second] }) => {
     const member = await first.createMember();
 
-    const responses = await runTimes(20, (index) =>
+    const responses = await runConcurrently(20, (index) =>
       (index % 2 ? member : second.createClientFor(member)).createStatusPost('tatsumi-1', { congestion: 'normal' }),
     );
 
@@ -87,19 +90,14 @@ describe('two processes on one database', () => {
   });
 
   it('send each alert once', async ({ processes }) => {
-    const followers = await runTimes(20, async () => {
-      const follower = await processes[0].createMember();
-      await expectSuccess(follower.put('/me/follows/tatsumi-2', {}));
-      await expectSuccess(follower.put('/me/push-token', { token: `dev-push:${follower.id}` }));
-      return follower;
-    });
+    const followers = await runConcurrently(20, () => createFollower(processes[0], ['tatsumi-2']));
     const getAlertedUserIds = async () => {
       const responses = await Promise.all(processes.map(({ guest }) => guest.get('/dev/pushes')));
       return responses.flatMap(({ body }) => body.pushes.map(({ userId }: RecordedPush) => userId)).sort();
     };
 
     await (await processes[1].createMember()).addStatus('tatsumi-2', { openState: 'closed' });
-    await Promise.all(processes.map(({ guest }) => runTimes(3, () => guest.post('/dev/jobs/send-alerts'))));
+    await Promise.all(processes.map(({ guest }) => runConcurrently(3, () => guest.post('/dev/jobs/send-alerts'))));
 
     await expect.poll(getAlertedUserIds).toEqual(followers.map(({ id }) => id).sort());
   });

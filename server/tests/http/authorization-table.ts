@@ -30,11 +30,11 @@ const OWNERS: Outcomes = { ...MEMBERS, other: 'FORBIDDEN', admin: 'FORBIDDEN' };
 const REPORTERS: Outcomes = { ...UNRESTRICTED, owner: 'CANNOT_REPORT_OWN' };
 const ADMINS: Outcomes = { ...MEMBERS, other: 'FORBIDDEN', owner: 'FORBIDDEN', restricted: 'FORBIDDEN' };
 
-const restAreaParams = () => ['daikoku'];
-const postParams = ({ postId }: Resources) => [postId];
-const commentParams = ({ commentId }: Resources) => [commentId];
-const userParams = ({ userId }: Resources) => [userId];
-const reportTargetParams = ({ postId }: Resources) => ['post', postId];
+const getRestAreaParams = () => ['daikoku'];
+const getPostParams = ({ postId }: Resources) => [postId];
+const getCommentParams = ({ commentId }: Resources) => [commentId];
+const getUserParams = ({ userId }: Resources) => [userId];
+const getReportTargetParams = ({ postId }: Resources) => ['post', postId];
 const createMessage = () => ({ kind: 'chat', restAreaId: 'daikoku', text: 'Hello', idempotencyKey: randomUUID() });
 const createReport = () => ({ reason: 'spam' });
 
@@ -52,45 +52,49 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   listMyPosts: { expected: MEMBERS },
   listHiddenPosts: { expected: MEMBERS },
   listBlockedUsers: { expected: MEMBERS },
-  blockUser: { expected: MEMBERS, params: userParams },
-  unblockUser: { expected: MEMBERS, params: userParams },
+  blockUser: { expected: MEMBERS, params: getUserParams },
+  unblockUser: { expected: MEMBERS, params: getUserParams },
 
   listRestAreas: { expected: EVERYONE },
-  getRestArea: { expected: EVERYONE, params: restAreaParams },
-  getPredictions: { expected: EVERYONE, params: restAreaParams },
+  getRestArea: { expected: EVERYONE, params: getRestAreaParams },
+  getPredictions: { expected: EVERYONE, params: getRestAreaParams },
 
-  listPosts: { expected: EVERYONE, params: restAreaParams },
-  createPost: { expected: UNRESTRICTED, params: restAreaParams, body: createMessage },
-  getPost: { expected: EVERYONE, params: postParams },
-  updatePost: { expected: { ...OWNERS, restricted: 'RESTRICTED' }, params: postParams, body: () => ({ text: 'New' }) },
-  deletePost: { expected: OWNERS, params: postParams },
-  likePost: { expected: UNRESTRICTED, params: postParams },
-  unlikePost: { expected: UNRESTRICTED, params: postParams },
-  hidePost: { expected: MEMBERS, params: postParams },
-  unhidePost: { expected: MEMBERS, params: postParams },
+  listPosts: { expected: EVERYONE, params: getRestAreaParams },
+  createPost: { expected: UNRESTRICTED, params: getRestAreaParams, body: createMessage },
+  getPost: { expected: EVERYONE, params: getPostParams },
+  updatePost: {
+    expected: { ...OWNERS, restricted: 'RESTRICTED' },
+    params: getPostParams,
+    body: () => ({ text: 'New' }),
+  },
+  deletePost: { expected: OWNERS, params: getPostParams },
+  likePost: { expected: UNRESTRICTED, params: getPostParams },
+  unlikePost: { expected: UNRESTRICTED, params: getPostParams },
+  hidePost: { expected: MEMBERS, params: getPostParams },
+  unhidePost: { expected: MEMBERS, params: getPostParams },
 
-  listComments: { expected: EVERYONE, params: postParams },
-  createComment: { expected: UNRESTRICTED, params: postParams, body: createMessage },
-  deleteComment: { expected: OWNERS, params: commentParams },
+  listComments: { expected: EVERYONE, params: getPostParams },
+  createComment: { expected: UNRESTRICTED, params: getPostParams, body: createMessage },
+  deleteComment: { expected: OWNERS, params: getCommentParams },
 
   uploadMedia: { expected: UNRESTRICTED, body: ({ image }) => createUploadForm(image) },
   getMedia: { expected: EVERYONE, params: ({ mediaId }) => [mediaId] },
 
-  reportPost: { expected: REPORTERS, params: postParams, body: createReport },
-  reportComment: { expected: REPORTERS, params: commentParams, body: createReport },
+  reportPost: { expected: REPORTERS, params: getPostParams, body: createReport },
+  reportComment: { expected: REPORTERS, params: getCommentParams, body: createReport },
   listReportQueue: { expected: ADMINS },
-  dismissReports: { expected: ADMINS, params: reportTargetParams },
-  removeReportedContent: { expected: ADMINS, params: reportTargetParams },
-  restrictUser: { expected: ADMINS, params: userParams, body: () => ({ durationDays: 1 }) },
-  liftRestriction: { expected: ADMINS, params: userParams },
+  dismissReports: { expected: ADMINS, params: getReportTargetParams },
+  removeReportedContent: { expected: ADMINS, params: getReportTargetParams },
+  restrictUser: { expected: ADMINS, params: getUserParams, body: () => ({ durationDays: 1 }) },
+  liftRestriction: { expected: ADMINS, params: getUserParams },
   listRestrictions: { expected: ADMINS },
   listAllRestAreas: { expected: ADMINS },
   createRestArea: { expected: ADMINS, body: () => NEW_REST_AREA },
-  updateRestArea: { expected: ADMINS, params: restAreaParams, body: () => NEW_REST_AREA },
+  updateRestArea: { expected: ADMINS, params: getRestAreaParams, body: () => NEW_REST_AREA },
 
   listFollows: { expected: MEMBERS },
-  followRestArea: { expected: MEMBERS, params: restAreaParams, body: () => ({}) },
-  unfollowRestArea: { expected: MEMBERS, params: restAreaParams },
+  followRestArea: { expected: MEMBERS, params: getRestAreaParams, body: () => ({}) },
+  unfollowRestArea: { expected: MEMBERS, params: getRestAreaParams },
   getNotificationPrefs: { expected: MEMBERS },
   updateNotificationPrefs: { expected: MEMBERS, body: () => ({ enabled: true, quietStart: null, quietEnd: null }) },
   registerPushToken: { expected: MEMBERS, body: () => ({ token: `dev-push:${randomUUID()}` }) },

@@ -22,8 +22,11 @@ async function createContent(author: TestMember) {
   return { postId: post.id, commentId: comment.id, mediaId: post.photoUrl.replace('/media/', '') };
 }
 
-async function collectOutcomes(server: TestServer, act: (client: TestClient, resources: Resources) => Promise<string>) {
-  const [other, admin, owner, restricted, bystander] = await Promise.all([
+async function collectOutcomes(
+  server: TestServer,
+  performAction: (client: TestClient, resources: Resources) => Promise<string>,
+) {
+  const [other, admin, owner, restricted, targetMember] = await Promise.all([
     server.createMember(),
     server.createAdmin(),
     server.createMember(),
@@ -33,16 +36,16 @@ async function collectOutcomes(server: TestServer, act: (client: TestClient, res
   const [ownerContent, restrictedContent] = await Promise.all([createContent(owner), createContent(restricted)]);
   await restrictMember(admin, restricted);
   const image = await createImage().jpeg().toBuffer();
-  const actAs = (member: TestMember | null, content = ownerContent) =>
-    act(member ?? server.guest, { ...content, actorId: member?.id, userId: bystander.id, image });
+  const performActionAs = (member: TestMember | null, content = ownerContent) =>
+    performAction(member ?? server.guest, { ...content, actorId: member?.id, userId: targetMember.id, image });
 
-  // The owner comes last, because a successful deletion would change what the others act on.
+  // The owner comes last, because a successful deletion would change what the others performAction on.
   return {
-    guest: await actAs(null),
-    other: await actAs(other),
-    restricted: await actAs(restricted, restrictedContent),
-    admin: await actAs(admin),
-    owner: await actAs(owner),
+    guest: await performActionAs(null),
+    other: await performActionAs(other),
+    restricted: await performActionAs(restricted, restrictedContent),
+    admin: await performActionAs(admin),
+    owner: await performActionAs(owner),
   };
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { addPostWithPhoto, countStatuses, listMediaFiles, runTimes } from '../support/scenarios.js';
+import { addPostWithPhoto, countStatuses, listMediaFiles, runConcurrently } from '../support/scenarios.js';
 import { it } from '../support/server.js';
 
 const INVALID_PHOTO = { status: 400, body: { code: 'INVALID_PHOTO', field: 'photoUrl' } };
@@ -29,7 +29,7 @@ describe('photoUrl', () => {
   it('attaches once', async ({ member }) => {
     const photoUrl = await member.addPhoto();
 
-    expect(countStatuses(await runTimes(3, () => member.createChatPost('daikoku', { photoUrl })))).toEqual({
+    expect(countStatuses(await runConcurrently(3, () => member.createChatPost('daikoku', { photoUrl })))).toEqual({
       201: 1,
       400: 2,
     });

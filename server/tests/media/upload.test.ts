@@ -111,8 +111,9 @@ describe('an upload is refused', () => {
   it('with 401 for a guest, without breaking the connection', async ({ server }) => {
     const responses = [];
 
-    for (let attempt = 0; attempt < 10; attempt++)
+    for (let attempt = 0; attempt < 10; attempt++) {
       responses.push(await server.guest.uploadFile(new Uint8Array(MAX_PHOTO_BYTES)));
+    }
 
     expect(countStatuses(responses)).toEqual({ 401: 10 });
   });

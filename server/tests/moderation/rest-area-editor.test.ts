@@ -48,14 +48,19 @@ describe('the rest area editor', () => {
 describe('an inactive rest area', () => {
   const INACTIVE = { ...NEW_REST_AREA, active: false };
 
-  it("leaves the public list, live, and stays in the administrators' list", async ({ server, admin }) => {
+  it('leaves the public list, live', async ({ server, admin }) => {
     const socket = await server.guest.connectSocket();
 
     await admin.put('/admin/rest-areas/daikoku', INACTIVE);
 
     await socket.waitForEvent('status:update', { id: 'daikoku', active: false });
     expect((await server.guest.get('/rest-areas')).body.restAreas).toHaveLength(9);
-    expect((await admin.get('/admin/rest-areas')).body.restAreas).toHaveLength(10);
+  });
+
+  it("stays in the administrators' list", async ({ admin }) => {
+    await admin.put('/admin/rest-areas/daikoku', INACTIVE);
+
+    expect((await admin.get('/admin/rest-areas')).body.restAreas).toContainEqual({ ...INACTIVE, id: 'daikoku' });
   });
 
   it('refuses posts', async ({ member, admin }) => {

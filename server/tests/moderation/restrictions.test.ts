@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { START_TIME } from '../support/clock.js';
-import { NEW_REST_AREA, restrictMember } from '../support/scenarios.js';
+import { expectSuccess } from '../support/client.js';
+import { restrictMember } from '../support/scenarios.js';
 import { it } from '../support/server.js';
 
 const MESSAGE = { restAreaId: 'daikoku', text: 'Hello', idempotencyKey: 'key-1' };
@@ -46,12 +46,19 @@ describe('a restriction', () => {
     expect((await member.get('/me')).body).toMatchObject({ isPermanentlyRestricted: true, restrictedUntil: null });
   });
 
-  it('ends by itself', async ({ server, member, admin }) => {
+  it('ends at restrictedUntil', async ({ server, member, admin }) => {
     await restrictMember(admin, member);
 
     server.clock.advanceDays(1);
 
     expect(await member.createChatPost('daikoku', MESSAGE)).toMatchObject({ status: 201 });
+  });
+
+  it('is not listed after restrictedUntil', async ({ server, member, admin }) => {
+    await restrictMember(admin, member);
+
+    server.clock.advanceDays(1);
+
     expect((await admin.get('/admin/restrictions')).body.restrictions).toEqual([]);
   });
 
@@ -74,16 +81,23 @@ describe('a restriction', () => {
     ]);
   });
 
-  it('can remove the posts of the last 24 hours and close their reports', async ({ server, member, admin }) => {
+  it('can remove the posts of the last 24 hours', async ({ server, member, admin }) => {
     await member.addMessage('Old');
     server.clock.advanceHours(25);
-    await admin.reportPost((await member.addMessage('Recent')).id);
+    await member.addMessage('Recent');
     await member.addStatus('shibaura', { openState: 'closed' });
 
     await admin.put(`/admin/users/${member.id}/restriction`, { durationDays: 7, removeRecentPosts: true });
 
     expect((await member.get('/me/posts')).body.posts).toMatchObject([{ text: 'Old' }]);
     expect(await server.guest.getRestArea('shibaura')).toMatchObject({ status: 'unknown' });
+  });
+
+  it('closes the reports of the posts that it removes', async ({ member, admin }) => {
+    await expectSuccess(admin.reportPost((await member.addMessage()).id));
+
+    await admin.put(`/admin/users/${member.id}/restriction`, { durationDays: 7, removeRecentPosts: true });
+
     expect((await admin.get('/admin/reports')).body.items).toEqual([]);
   });
 
@@ -107,31 +121,5 @@ describe('a restriction', () => {
       status: 400,
       body: { field: 'durationDays' },
     });
-  });
-});
-
-describe('the audit log', () => {
-  it('records each administrator action with actor and time', async ({ server, member, admin }) => {
-    const post = await member.addMessage();
-
-    await admin.post(`/admin/reports/post/${post.id}/dismiss`);
-    await admin.post(`/admin/reports/post/${post.id}/remove`);
-    await restrictMember(admin, member);
-    await admin.delete(`/admin/users/${member.id}/restriction`);
-    await admin.post('/admin/rest-areas', NEW_REST_AREA);
-    await admin.put('/admin/rest-areas/yoyogi', NEW_REST_AREA);
-
-    const entries = await server.queryRows(
-      'SELECT action, target_id FROM audit_log WHERE actor_id = $1 AND created_at = $2 ORDER BY id',
-      [admin.id, START_TIME],
-    );
-    expect(entries.map(Object.values)).toEqual([
-      ['dismissReports', post.id],
-      ['removeContent', post.id],
-      ['restrictUser', member.id],
-      ['liftRestriction', member.id],
-      ['createRestArea', 'yoyogi'],
-      ['updateRestArea', 'yoyogi'],
-    ]);
   });
 });

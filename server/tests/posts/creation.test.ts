@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import type { NewPost } from '../../src/posts/schemas.js';
 import { START_TIME } from '../support/clock.js';
-import { countStatuses, restrictMember, runTimes } from '../support/scenarios.js';
+import { countStatuses, restrictMember, runConcurrently } from '../support/scenarios.js';
 import { it } from '../support/server.js';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
@@ -99,7 +99,9 @@ describe('a replay of an idempotency key', () => {
   });
 
   it('uses no quota, even when concurrent', async ({ server, member }) => {
-    const responses = await runTimes(40, () => member.createChatPost('daikoku', { text: 'Hi', idempotencyKey: 'a' }));
+    const responses = await runConcurrently(40, () =>
+      member.createChatPost('daikoku', { text: 'Hi', idempotencyKey: 'a' }),
+    );
 
     expect(countStatuses(responses)).toEqual({ 201: 40 });
     expect((await server.guest.getPostPage()).posts).toHaveLength(1);

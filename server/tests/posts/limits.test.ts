@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { countStatuses, runTimes } from '../support/scenarios.js';
+import { countStatuses, runConcurrently } from '../support/scenarios.js';
 import { it } from '../support/server.js';
 
 const FULL = { congestion: 'full' } as const;
@@ -41,8 +41,8 @@ describe('the status limit', () => {
     expect(await member.createStatusPost('daikoku', FULL)).toMatchObject({ status: 201 });
   });
 
-  it('lets exactly one of 20 concurrent posts through', async ({ server, member }) => {
-    const responses = await runTimes(20, () => member.createStatusPost('daikoku', FULL));
+  it('accepts exactly one of 20 concurrent posts', async ({ server, member }) => {
+    const responses = await runConcurrently(20, () => member.createStatusPost('daikoku', FULL));
 
     expect(countStatuses(responses)).toEqual({ 201: 1, 429: 19 });
     expect(await server.guest.getRestArea()).toMatchObject({ reportCount: 1 });
@@ -51,7 +51,7 @@ describe('the status limit', () => {
 
 describe('the chat limit', () => {
   it('is shared by all rooms, HTTP and sockets', async ({ member }) => {
-    await runTimes(30, () => member.addMessage());
+    await runConcurrently(30, () => member.addMessage());
     const socket = await member.connectSocket();
 
     const ack = await socket.emit('message:send', { restAreaId: 'shibaura', text: 'Hi', idempotencyKey: 'a' });
@@ -62,7 +62,7 @@ describe('the chat limit', () => {
   it('frees one message at a time', async ({ server, member }) => {
     await member.addMessage();
     server.clock.advanceMinutes(40);
-    await runTimes(29, () => member.addMessage());
+    await runConcurrently(29, () => member.addMessage());
     server.clock.advanceMinutes(20);
 
     await member.addMessage();
@@ -75,25 +75,30 @@ describe('per hour, a member gets', () => {
   it('60 comments', async ({ member }) => {
     const post = await member.addMessage();
 
-    expect(countStatuses(await runTimes(61, () => member.createComment(post.id, 'Hi')))).toEqual({ 201: 60, 429: 1 });
+    expect(countStatuses(await runConcurrently(61, () => member.createComment(post.id, 'Hi')))).toEqual({
+      201: 60,
+      429: 1,
+    });
   });
 
   it('60 edits', async ({ member }) => {
     const post = await member.addMessage();
 
-    const responses = await runTimes(61, (index) => member.patch(`/posts/${post.id}`, { text: `Edit ${index}` }));
+    const responses = await runConcurrently(61, (index) =>
+      member.patch(`/posts/${post.id}`, { text: `Edit ${index}` }),
+    );
 
     expect(countStatuses(responses)).toEqual({ 200: 60, 429: 1 });
   });
 
   it('30 reports', async ({ server, member }) => {
-    const posts = await runTimes(31, async () => (await server.createMember()).addMessage());
+    const posts = await runConcurrently(31, async () => (await server.createMember()).addMessage());
 
     expect(countStatuses(await Promise.all(posts.map(({ id }) => member.reportPost(id))))).toEqual({ 204: 30, 429: 1 });
   });
 
   it('60 uploads', async ({ member }) => {
-    await runTimes(60, () => member.addPhoto());
+    await runConcurrently(60, () => member.addPhoto());
 
     expect(await member.uploadFile('')).toMatchObject({ status: 429 });
   });

@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import type { Post } from '../../src/posts/schemas.js';
-import type { TestClient } from '../support/client.js';
-import { putUnderReview, runTimes } from '../support/scenarios.js';
+import { fetchChanges, putUnderReview, runConcurrently } from '../support/scenarios.js';
 import { it, type TestServer } from '../support/server.js';
 
 /** Posts as a new member every 25 messages, to stay within the chat limit. */
@@ -13,16 +12,6 @@ async function addMessages(server: TestServer, count: number) {
     if (index % 25 === 0) member = await server.createMember();
   }
   return posts;
-}
-
-async function fetchChanges(client: TestClient, since: string) {
-  const changes: Post[] = [];
-  let page = { posts: changes, hasMore: true, nextSince: since };
-  while (page.hasMore) {
-    page = await client.getPostPage(`?since=${page.nextSince}`);
-    changes.push(...page.posts);
-  }
-  return { changes, nextSince: page.nextSince };
 }
 
 const getIds = (posts: Post[]) => posts.map(({ id }) => id);
@@ -98,7 +87,7 @@ describe('incremental sync', () => {
 
   it('returns every post of a change that spans several pages', async ({ server, member }) => {
     for (let hour = 0; hour < 4; hour++) {
-      await runTimes(30, () => member.addMessage());
+      await runConcurrently(30, () => member.addMessage());
       server.clock.advanceHours(1);
     }
     const { nextSince } = await server.guest.getPostPage();
@@ -123,7 +112,7 @@ describe('incremental sync', () => {
       }
 
       let isWriting = true;
-      const writing = runTimes(8, () => addMessages(server, 125)).finally(() => (isWriting = false));
+      const writing = runConcurrently(8, () => addMessages(server, 125)).finally(() => (isWriting = false));
       while (isWriting) await reconnectAndSync();
       await writing;
       await reconnectAndSync();

@@ -30,7 +30,7 @@ describe('message:send', () => {
     expect(reader.getPayloads('message:new')).toEqual([{ ...post, isLiked: undefined }]);
   });
 
-  it('creates one message when Send is tapped three times', async ({ server, member }) => {
+  it('creates one message for three concurrent sends with one key', async ({ server, member }) => {
     const socket = await member.connectSocket();
 
     const acks = await Promise.all([1, 2, 3].map(() => socket.emit('message:send', MESSAGE)));
@@ -104,7 +104,7 @@ describe('rooms', () => {
   });
 });
 
-describe('a misbehaving socket', () => {
+describe('a socket with invalid input', () => {
   it.for([[null], ['text'], [[]], [{ restAreaId: 7 }]])(
     'gets VALIDATION_FAILED for %j',
     async ([payload], { member }) => {

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { startWorker } from '../../src/jobs/worker.js';
-import { putUnderReview, runTimes } from '../support/scenarios.js';
+import { putUnderReview, runConcurrently } from '../support/scenarios.js';
 import { it, type TestServer } from '../support/server.js';
 
 function listTransitions(server: TestServer) {
@@ -61,7 +61,7 @@ describe('a status transition', () => {
     await member.addStatus('daikoku', { congestion: 'full' });
     server.clock.advanceMinutes(61);
 
-    await runTimes(4, () => server.runJob('announce-status-changes'));
+    await runConcurrently(4, () => server.runJob('announce-status-changes'));
 
     expect(listTransitions(server)).toEqual(['unknown to full', 'full to unknown']);
   });

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 import { MINUTE_MS } from '../../src/common/time.js';
 import type { RestArea } from '../../src/rest-areas/schemas.js';
+import { expectSuccess } from '../support/client.js';
 import { START_TIME } from '../support/clock.js';
 import { it } from '../support/server.js';
 
@@ -118,16 +119,17 @@ describe('the rest area list', () => {
     const viewer = await server.createMember();
     const post = await member.addStatus('daikoku', { congestion: 'full' });
 
-    await viewer.put(`/posts/${post.id}/hide`);
-    await viewer.put(`/me/blocks/${member.id}`);
+    await expectSuccess(viewer.put(`/posts/${post.id}/hide`));
+    await expectSuccess(viewer.put(`/me/blocks/${member.id}`));
 
     expect(await viewer.getRestArea()).toMatchObject({ status: 'full', reportCount: 1 });
   });
 
   it('carries the eight newest photos, newest first', async ({ server, member }) => {
     const posts = [];
-    for (let index = 0; index < 9; index++)
+    for (let index = 0; index < 9; index++) {
       posts.push(await member.addMessage('', { photoUrl: await member.addPhoto() }));
+    }
 
     const { photos } = await server.guest.getRestArea();
 

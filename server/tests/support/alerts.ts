@@ -9,8 +9,8 @@ export function registerPushToken(member: TestMember, token = `dev-push:${member
   return expectSuccess(member.put('/me/push-token', { token }));
 }
 
-/** A member with a push token who follows `restAreaIds`, the first one longest. */
-export async function createFollower(server: TestServer, restAreaIds = ['daikoku']) {
+/** A member with a push token who follows `restAreaIds`, oldest follow first. */
+export async function createFollower(server: Pick<TestServer, 'createMember'>, restAreaIds = ['daikoku']) {
   const follower = await server.createMember();
   await registerPushToken(follower);
   await followRestAreas(follower, restAreaIds);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import type { SignInResult } from '../../src/auth/schemas.js';
 import type { Comment } from '../../src/comments/schemas.js';
 import type { NewPost, Post, PostPage } from '../../src/posts/schemas.js';
 import type { RestArea } from '../../src/rest-areas/schemas.js';
@@ -84,4 +85,11 @@ export function createClient(baseUrl: string, token?: string) {
       return socket;
     },
   };
+}
+
+/** Signs in. The same `name` again gives another session of the same account. */
+export async function signInMember(baseUrl: string, name: string = randomUUID()) {
+  const response = createClient(baseUrl).post('/auth/google', { idToken: `dev:${name}` });
+  const { token, user } = await expectSuccess<SignInResult>(response);
+  return { ...createClient(baseUrl, token), id: user.id, name, token, user };
 }

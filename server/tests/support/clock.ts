@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/common/time.js';
 /** Saturday, 12:00 in Japan. */
 export const START_TIME = new Date('2027-01-09T03:00:00Z');
 
-/** Stands still unless a test advances it. */
+/** Returns START_TIME until a test advances it. */
 export function createTestClock() {
   const clock = createAdjustableClock({ now: () => START_TIME });
   return {

@@ -22,7 +22,7 @@ export async function setup(project: TestProject) {
   project.provide('maintenanceUrl', maintenanceUrl);
   project.provide('templateName', templateName);
 
-  // Drops the template and every clone that a test has left behind.
+  // Drops the template and every clone that still exists.
   return () =>
     withConnection(maintenanceUrl, async (client) => {
       const { rows } = await client.query('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [

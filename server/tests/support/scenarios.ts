@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
-import { expectSuccess } from './client.js';
+import type { Post } from '../../src/posts/schemas.js';
+import { expectSuccess, type TestClient } from './client.js';
 import type { TestMember, TestServer } from './server.js';
 
 /** Has three new members report the post, which puts it under review. */
@@ -17,11 +18,32 @@ export async function addPostWithPhoto(member: TestMember, text = 'Queue at the 
   return { ...post, photoUrl };
 }
 
+/** Events are delivered in commit order, so the new socket receives none that an earlier step of the test caused. */
+export async function connectAfterEarlierEvents(server: TestServer, member: TestMember) {
+  const markerSocket = await server.guest.joinRoom();
+  const { id } = await (await server.createMember()).addMessage();
+  await markerSocket.waitForEvent('message:new', { id });
+  return member.connectSocket();
+}
+
+/** Fetches every page of Daikoku's changes, as the app does after a reconnection. */
+export async function fetchChanges(client: TestClient, since: string) {
+  const changes: Post[] = [];
+  let nextSince = since;
+  let hasMore = true;
+  while (hasMore) {
+    const page = await client.getPostPage(`?since=${nextSince}`);
+    changes.push(...page.posts);
+    ({ nextSince, hasMore } = page);
+  }
+  return { changes, nextSince };
+}
+
 export async function listMediaFiles(server: TestServer) {
   return (await readdir(server.mediaDirectory, { recursive: true })).filter((path) => path.endsWith('.jpg'));
 }
 
-export function runTimes<Result>(count: number, action: (index: number) => Promise<Result>) {
+export function runConcurrently<Result>(count: number, action: (index: number) => Promise<Result>) {
   return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
 }
 

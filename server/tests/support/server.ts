@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,7 +7,6 @@ import { createDevApp } from '../../dev/app.js';
 import { createFakeIdTokenVerifier } from '../../dev/fake-id-token-verifier.js';
 import { createFakeReceiptVerifier, createFakeRewardVerifier } from '../../dev/fake-purchase-verifiers.js';
 import { createFakePushGateway } from '../../dev/fake-push-gateway.js';
-import type { SignInResult } from '../../src/auth/schemas.js';
 import { createLogger } from '../../src/common/logger.js';
 import { parseConfig, serverConfigSchema } from '../../src/config.js';
 import { findJob } from '../../src/jobs/registry.js';
@@ -17,12 +15,12 @@ import { createFileMediaStore } from '../../src/media/media-store.js';
 import { changeRole } from '../../src/moderation/role-service.js';
 import { startServer } from '../../src/server.js';
 import { createServices, type Adapters } from '../../src/services.js';
-import { createClient, expectSuccess } from './client.js';
+import { createClient, signInMember } from './client.js';
 import { createTestClock } from './clock.js';
 import { createTestDatabase, dropTestDatabase } from './database.js';
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
-export type TestMember = Awaited<ReturnType<TestServer['createMember']>>;
+export type TestMember = Awaited<ReturnType<typeof signInMember>>;
 
 interface TestServerOptions {
   /** Settings by environment variable. Pass another server's DATABASE_URL to share its database. */
@@ -56,12 +54,7 @@ export async function createTestServer({ env, adapters, hasDevRoutes }: TestServ
   );
   const baseUrl = `http://127.0.0.1:${runningServer.port}`;
   const guest = createClient(baseUrl);
-
-  /** Signs in. The same `name` again gives another session of the same account. */
-  async function createMember(name: string = randomUUID()) {
-    const { token, user } = await expectSuccess<SignInResult>(guest.post('/auth/google', { idToken: `dev:${name}` }));
-    return { ...createClient(baseUrl, token), id: user.id, name, token, user };
-  }
+  const createMember = (name?: string) => signInMember(baseUrl, name);
 
   return {
     baseUrl,

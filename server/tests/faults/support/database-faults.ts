@@ -36,7 +36,7 @@ export async function createOutage(databaseUrl: string): Promise<DatabaseFault> 
 
 /**
  * As in a failover: a TCP proxy accepts connections and never answers. After `end` new connections work, and the
- * earlier ones stay open and silent.
+ * earlier ones stay open without a response.
  */
 export async function createHang(databaseUrl: string): Promise<DatabaseFault> {
   const { hostname, port } = new URL(databaseUrl);

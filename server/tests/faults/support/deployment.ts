@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import type { SignInResult } from '../../../src/auth/schemas.js';
-import type { PostPage } from '../../../src/posts/schemas.js';
 import { withConnection } from '../../../src/db/connection.js';
-import { createClient, expectSuccess, type TestClient } from '../../support/client.js';
+import { createClient, signInMember } from '../../support/client.js';
 import { createTestDatabase, dropTestDatabase } from '../../support/database.js';
 import { spawnProcess } from '../../support/process.js';
 
-export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
+type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 export type ServerProcess = Awaited<ReturnType<Deployment['startProcess']>>;
-export type Member = Awaited<ReturnType<ServerProcess['createMember']>>;
 
 /** One database and one media directory, for any number of processes that run the development entry with its jobs. */
 async function createDeployment() {
@@ -26,17 +22,12 @@ async function createDeployment() {
     processes.push(entry);
     const { baseUrl, guest } = await entry.waitForListening();
 
-    /** The name `admin` signs in the administrator. */
-    async function createMember(name: string = randomUUID()) {
-      const { token, user } = await expectSuccess<SignInResult>(guest.post('/auth/google', { idToken: `dev:${name}` }));
-      return { ...createClient(baseUrl, token), id: user.id, token };
-    }
-
     return {
       ...entry,
       baseUrl,
       guest,
-      createMember,
+      /** The name `admin` signs in the administrator. */
+      createMember: (name?: string) => signInMember(baseUrl, name),
       /** Calls this process with a session that another one issued. */
       createClientFor: ({ token }: { token: string }) => createClient(baseUrl, token),
       /** Asserts that the process is running and has logged no failed request. */
@@ -74,9 +65,3 @@ export const it = test.extend<{ deployment: Deployment; sharedDeployment: Deploy
   sharedDeployment: [provideDeployment, { scope: 'file' }],
   sharedServer: [async ({ sharedDeployment }, use) => use(await sharedDeployment.startProcess()), { scope: 'file' }],
 });
-
-/** Fetches Daikoku's changes as the app does after a reconnection. */
-export async function fetchChanges(client: TestClient, since: string): Promise<PostPage['posts']> {
-  const { posts, hasMore, nextSince } = await client.getPostPage(`?since=${since}`);
-  return hasMore ? [...posts, ...(await fetchChanges(client, nextSince))] : posts;
-}
