@@ -11,6 +11,7 @@ import type { Member } from './serverClient';
 export const SCREEN_SIZES = { 390: { width: 390, height: 844 }, 320: { width: 320, height: 568 } };
 
 const APP_SETTINGS_KEY = 'aiteru.settings';
+const APP_USER_KEY = 'aiteru.user';
 const LOCALES = { en: 'en-US', ja: 'ja-JP' };
 
 export interface PhoneOptions {
@@ -35,6 +36,8 @@ function createStorageItems(apiUrl: string, { member, settings, devSettings = {}
     { name: APP_SETTINGS_KEY, value: JSON.stringify({ state: appSettings, version: 1 }) },
     { name: DEV_STORAGE_KEYS.settings, value: JSON.stringify({ state: devSettings, version: 0 }) },
     { name: DEV_STORAGE_KEYS.apiUrl, value: apiUrl },
+    // Without the stored user, the app would be a guest until its first request has answered.
+    { name: APP_USER_KEY, value: JSON.stringify({ state: { user: member?.user ?? null }, version: 1 }) },
     ...(member ? [{ name: DEV_STORAGE_KEYS.sessionToken, value: member.token }] : []),
   ];
 }
