@@ -45,7 +45,9 @@ export interface Runtime {
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
   toastStore: ToastStore;
-  /** Runs work that nobody waits for. A failed request is left to the next sync; a defect is reported. */
+  /** Sends `error` to the crash reporter, unless it is a failed request. */
+  reportUnexpectedError(error: unknown): void;
+  /** Runs a task that is not awaited. A failed request is left to the next sync; a defect is reported. */
   runInBackground(task: Promise<unknown>): void;
 }
 
@@ -59,10 +61,12 @@ function createQueryClient(): QueryClient {
 export function createRuntime(services: AppServices): Runtime {
   const { config, crashReporter, photos, tokenStorage } = services;
 
+  function reportUnexpectedError(error: unknown): void {
+    if (!isExpectedError(error)) crashReporter.reportError(error);
+  }
+
   function runInBackground(task: Promise<unknown>): void {
-    task.catch((error: unknown) => {
-      if (!isExpectedError(error)) crashReporter.reportError(error);
-    });
+    task.catch(reportUnexpectedError);
   }
 
   function getToken(): string | null {
@@ -125,6 +129,7 @@ export function createRuntime(services: AppServices): Runtime {
     sessionStore,
     settingsStore: createSettingsStore(),
     toastStore: createToastStore(),
+    reportUnexpectedError,
     runInBackground,
   };
 }

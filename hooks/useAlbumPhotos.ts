@@ -7,6 +7,7 @@ import { isPostFiltered } from '@/stores/filterStore';
 import { getPosts } from '@/stores/postStore';
 
 import { useIsPostShown } from './usePost';
+import { useRestArea } from './useRestArea';
 
 /** The photos that the viewer pages through: a rest area's latest ones, or those in its chat. */
 export interface PhotoAlbum {
@@ -25,13 +26,10 @@ function getPostPhotos({ id, photoUrl, thumbnailUrl, createdAt, state }: Post): 
 
 /** Without an album, the photo of `postId` alone. A photo leaves the result when its post is no longer shown. */
 export function useAlbumPhotos(postId: string, { source, restAreaId = '' }: Partial<PhotoAlbum>): AlbumPhoto[] {
-  const { postStore, restAreaStore, filterStore } = useRuntime();
+  const { postStore, filterStore } = useRuntime();
   const filters = useStore(filterStore);
   const isPostShown = useIsPostShown();
-  const latestPhotos = useStore(
-    restAreaStore,
-    ({ restAreas }) => restAreas?.find(({ id }) => id === restAreaId)?.photos,
-  );
+  const latestPhotos = useRestArea(restAreaId)?.photos;
   const posts = useStore(
     postStore,
     useShallow((state) =>

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/context/RuntimeContext';
 import { resolveLanguage } from '@/stores/settingsStore';
 
+import { useIsOnline } from './useConnection';
 import { usePremiumSync } from './usePremiumSync';
 import { usePushAlerts } from './usePushAlerts';
 import { useTheme } from './useTheme';
@@ -14,9 +15,9 @@ import { useRequireMember, useUser } from './useUser';
 
 /** Alerts are written in the language that the server has stored for the member. */
 function useLanguageSync(): void {
-  const { settingsStore, connectionStore, sessionStore, sessionActions, runInBackground } = useRuntime();
+  const { settingsStore, sessionStore, sessionActions, runInBackground } = useRuntime();
   const language = useStore(settingsStore, (settings) => resolveLanguage(settings.language));
-  const isOnline = useStore(connectionStore, ({ status }) => status === 'online');
+  const isOnline = useIsOnline();
   const userId = useUser()?.id;
 
   useEffect(() => {

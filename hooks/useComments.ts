@@ -9,7 +9,7 @@ import type { OutgoingMessage } from './useComposer';
 import { useToast } from './useToast';
 import { useUser } from './useUser';
 
-export interface CommentThread {
+interface CommentThread {
   /** Oldest first. */
   comments: Comment[];
   isLoading: boolean;

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { hasErrorCode, isExpectedError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
 import { countCharacters, type TextLimits } from '@/lib/text';
 import type { LocalPhoto } from '@/services/types';
 import type { Draft, DraftKey } from '@/stores/draftStore';
 
+import { useIsOnline } from './useConnection';
 import { useDraft } from './useDraft';
 import { useErrorMessage } from './useErrorMessage';
 import { usePhotoUpload } from './usePhotoUpload';
@@ -43,11 +43,11 @@ interface Composer {
 /** A message stays in its persisted draft, under one idempotency key, until the server is known to have it. */
 export function useComposer(userId: string, { draftKey, limits, sendMessage }: ComposerOptions): Composer {
   const { t } = useTranslation();
-  const { draftStore, connectionStore, sessionActions, services, runInBackground } = useRuntime();
+  const { draftStore, sessionActions, reportUnexpectedError, runInBackground } = useRuntime();
   const { draft, content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, draftKey);
   const { uploadProgress, sendWithPhoto } = usePhotoUpload();
   const getErrorMessage = useErrorMessage();
-  const isOnline = useStore(connectionStore, ({ status }) => status === 'online');
+  const isOnline = useIsOnline();
   const [isSending, setIsSending] = useState(false);
   const [failure, setFailure] = useState<{ error: unknown; idempotencyKey?: string } | null>(null);
   // Taps can arrive faster than `isSending` renders.
@@ -56,7 +56,9 @@ export function useComposer(userId: string, { draftKey, limits, sendMessage }: C
   /** A broadcast of the message clears its draft too, and then no acknowledgement is needed. */
   function deliverDraft({ text, photo, idempotencyKey }: Draft): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      const unsubscribe = draftStore.subscribe(() => getDraft() === undefined && resolve(undefined));
+      const unsubscribe = draftStore.subscribe(() => {
+        if (getDraft() === undefined) resolve(undefined);
+      });
       sendWithPhoto(photo, (photoUrl) => sendMessage({ text, photoUrl, idempotencyKey }))
         .then(resolve, reject)
         .finally(unsubscribe);
@@ -83,7 +85,7 @@ export function useComposer(userId: string, { draftKey, limits, sendMessage }: C
     } catch (error) {
       setFailure({ error, idempotencyKey: getDraft()?.idempotencyKey });
       if (hasErrorCode(error, 'RESTRICTED')) runInBackground(sessionActions.refreshUser());
-      if (!isExpectedError(error)) services.crashReporter.reportError(error);
+      reportUnexpectedError(error);
     } finally {
       isSendingRef.current = false;
       setIsSending(false);

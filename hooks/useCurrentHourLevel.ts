@@ -1,5 +1,5 @@
 import { parseLevel, type Level } from '@/lib/predictions';
-import { toJapanTime } from '@/lib/time';
+import { getJapanHour } from '@/lib/time';
 
 import { useNowSelector } from './useClock';
 import { useForecast } from './useForecast';
@@ -7,6 +7,6 @@ import { useForecast } from './useForecast';
 /** The estimate for this hour. Null while it loads, and for an hour without data. */
 export function useCurrentHourLevel(restAreaId: string): Level | null {
   const state = useForecast(restAreaId);
-  const hour = useNowSelector((nowMs) => toJapanTime(nowMs).hour());
+  const hour = useNowSelector(getJapanHour);
   return state.status === 'ready' ? parseLevel(state.forecast.today.hourly[hour]) : null;
 }

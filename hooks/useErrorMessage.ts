@@ -4,17 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NetworkError, RequestError } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
-import { formatDateTime, formatDuration, getAgeMs, SECOND_MS } from '@/lib/time';
-
-import { useNowSelector } from './useClock';
-import { useUser } from './useUser';
-
-/** A null `restrictedUntil` is a permanent restriction. */
-function formatRestriction(restrictedUntil: string | null, nowMs: number, t: TFunction): string {
-  return restrictedUntil === null
-    ? t('errors.restrictedPermanently')
-    : t('errors.RESTRICTED', { date: formatDateTime(restrictedUntil, nowMs, t) });
-}
+import { formatRestriction } from '@/lib/restriction';
+import { formatDuration, SECOND_MS } from '@/lib/time';
 
 function formatError(error: unknown, nowMs: number, t: TFunction): string {
   if (error instanceof NetworkError) return t('errors.network');
@@ -30,15 +21,4 @@ export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const { clockStore } = useRuntime();
   return useCallback((error) => formatError(error, clockStore.getState().nowMs, t), [clockStore, t]);
-}
-
-/** Null unless the signed-in member is restricted now. */
-export function useRestrictionMessage(): string | null {
-  const { t } = useTranslation();
-  const user = useUser();
-  return useNowSelector((nowMs) => {
-    if (user?.isPermanentlyRestricted) return formatRestriction(null, nowMs, t);
-    if (!user?.restrictedUntil || getAgeMs(user.restrictedUntil, nowMs) >= 0) return null;
-    return formatRestriction(user.restrictedUntil, nowMs, t);
-  });
 }

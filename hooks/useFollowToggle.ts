@@ -5,6 +5,7 @@ import type { FollowUpdate, RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 
 import { useFollows } from './useFollows';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 import { useRestAreaLabels } from './useRestArea';
 import { useToast } from './useToast';
 import { useRequireMember } from './useUser';
@@ -16,7 +17,8 @@ interface FollowToggle {
 
 export function useFollowToggle(restArea: RestArea): FollowToggle {
   const { t } = useTranslation();
-  const { services, pushStore, runInBackground } = useRuntime();
+  const { pushStore, runInBackground } = useRuntime();
+  const openSystemSettings = useOpenSystemSettings();
   const { showToast } = useToast();
   const { name } = useRestAreaLabels(restArea);
   const requireMember = useRequireMember();
@@ -27,10 +29,7 @@ export function useFollowToggle(restArea: RestArea): FollowToggle {
   /** Says whether alerts will really arrive. */
   function showFollowToast(isPaused: boolean): void {
     if (pushStore.getState().permission !== 'granted') {
-      const action = {
-        label: t('common.openSettings'),
-        onPress: () => runInBackground(services.systemSettings.open()),
-      };
+      const action = { label: t('common.openSettings'), onPress: openSystemSettings };
       showToast({ type: 'info', message: t('alerts.follow.withoutPermission', { name }), action });
     } else if (isPaused) {
       const action = { label: t('common.tabs.premium'), onPress: () => router.navigate('/unlock') };

@@ -38,8 +38,10 @@ export function useForecast(restAreaId: string): ForecastState {
     staleTime: STALE_TIME_MS,
     // A rest area that was opened once still has its estimate after the connection has dropped.
     gcTime: Infinity,
-    refetchInterval: ({ state }) =>
-      state.status === 'success' && state.data?.today !== todayDate && DATE_CHANGE_REFETCH_INTERVAL_MS,
+    refetchInterval({ state }) {
+      const isOtherDate = state.status === 'success' && state.data?.today !== todayDate;
+      return isOtherDate ? DATE_CHANGE_REFETCH_INTERVAL_MS : false;
+    },
   });
 
   const isLocked = !isPremium || data?.lockedDates.length !== 0;

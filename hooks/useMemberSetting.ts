@@ -46,7 +46,7 @@ export function useMemberSetting<Data, Change, Result>({
       queryClient.setQueryData<Data>(queryKey, (savedData) => savedData && applyChange(savedData, change));
       return result;
     },
-    onError: (saveError) => showError(saveError),
+    onError: showError,
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
   const pendingChanges = useMutationState({

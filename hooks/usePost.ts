@@ -15,6 +15,11 @@ export function usePost(postId: string): Post | undefined {
   return useStore(useRuntime().postStore, ({ postsById }) => postsById.get(postId));
 }
 
+/** Selects one field, so that a like or an edit of that post causes no re-render. */
+export function usePostCreatedAt(postId: string | undefined): string | undefined {
+  return useStore(useRuntime().postStore, ({ postsById }) => (postId ? postsById.get(postId)?.createdAt : undefined));
+}
+
 /** Fetches a post into the store and keeps it live, for a screen that a link or Profile can open without its room. */
 export function usePostRequest(postId: string): UseQueryResult<string> {
   const { api, postSync } = useRuntime();
@@ -34,6 +39,10 @@ export function useLikeState(post: Post): LikeState {
     useRuntime().postStore,
     useShallow((state) => getLikeState(state, post)),
   );
+}
+
+export function useIsPostHidden(postId: string): boolean {
+  return useStore(useRuntime().filterStore, ({ hiddenPostIds }) => hiddenPostIds.includes(postId));
 }
 
 /** Returns the predicate that applies the user's hides and blocks and the visibility of a post under review. */

@@ -43,8 +43,13 @@ export function usePremiumActions(): PremiumActions {
 
   async function submitClaim(claim: PremiumClaim): Promise<Toast | null> {
     purchaseStore.getState().addClaim(claim);
-    // A claim that was not refused stays pending, which the screen shows.
-    return confirmClaims().catch((error) => (isClaimRefusal(error) ? Promise.reject(error) : null));
+    try {
+      return await confirmClaims();
+    } catch (error) {
+      if (isClaimRefusal(error)) throw error;
+      // A claim that was not refused stays pending, which the screen shows.
+      return null;
+    }
   }
 
   async function buySubscription(user: User): Promise<Toast | null> {
@@ -88,8 +93,10 @@ export function usePremiumActions(): PremiumActions {
 
   const { mutate, isPending, variables } = useExclusiveMutation({
     mutationFn: performAction,
-    onSuccess: (toast) => toast && showToast(toast),
-    onError: (error) => showError(error),
+    onSuccess(toast) {
+      if (toast) showToast(toast);
+    },
+    onError: showError,
   });
 
   return {

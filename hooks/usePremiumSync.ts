@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeContext';
 import { SECOND_MS } from '@/lib/time';
 import { isClaimRefusal } from '@/stores/purchaseStore';
 
+import { useIsOnline } from './useConnection';
 import { useIsPremium } from './usePremium';
 import { useToast } from './useToast';
 
@@ -14,9 +14,9 @@ const CLAIM_RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 function useClaimRetry(): void {
   const { t } = useTranslation();
-  const { connectionStore, purchaseStore, sessionStore, runInBackground } = useRuntime();
+  const { purchaseStore, sessionStore, runInBackground } = useRuntime();
   const { showToast, showError } = useToast();
-  const isOnline = useStore(connectionStore, ({ status }) => status === 'online');
+  const isOnline = useIsOnline();
 
   useEffect(() => {
     async function retryClaims(): Promise<void> {

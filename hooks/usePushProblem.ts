@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/context/RuntimeContext';
 
 import { useIsOffline } from './useConnection';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 interface PushProblem {
   type: 'denied' | 'undetermined' | 'unregistered';
@@ -11,12 +12,12 @@ interface PushProblem {
 
 /** Why this phone gets no alerts, with the action that resolves it. Null when nothing is known to be wrong. */
 export function usePushProblem(): PushProblem | null {
-  const { services, pushStore, runInBackground } = useRuntime();
+  const { pushStore, runInBackground } = useRuntime();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission, hasRegistrationFailed, requestPermission, syncPushToken } = useStore(pushStore);
   const isOffline = useIsOffline();
 
-  if (permission === 'denied')
-    return { type: 'denied', resolve: () => runInBackground(services.systemSettings.open()) };
+  if (permission === 'denied') return { type: 'denied', resolve: openSystemSettings };
   if (permission === 'undetermined')
     return { type: 'undetermined', resolve: () => runInBackground(requestPermission()) };
   // The next connection repeats the registration.

@@ -1,14 +1,14 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useStore } from 'zustand';
+import * as Haptics from 'expo-haptics';
 
 import type { Comment, CommentPage, NewReport, Post } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+import { usePost } from './usePost';
 
 /** The comment, or else the post, if the screen beneath has loaded it. */
 export function useReportTarget(postId: string, commentId: string | undefined): Post | Comment | undefined {
-  const { postStore, queryClient } = useRuntime();
-  const post = useStore(postStore, ({ postsById }) => postsById.get(postId));
+  const { queryClient } = useRuntime();
+  const post = usePost(postId);
   if (commentId === undefined) return post;
   const pages = queryClient.getQueryData<InfiniteData<CommentPage>>(['comments', postId])?.pages;
   return pages?.flatMap(({ comments }) => comments).find(({ id }) => id === commentId);
@@ -26,6 +26,6 @@ export function useReportContent(postId: string, commentId: string | undefined):
       await api.reportComment({ path: { id: commentId }, body });
       setFilter('hiddenCommentIds', commentId, true);
     }
-    runInBackground(notificationAsync(NotificationFeedbackType.Success));
+    runInBackground(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success));
   };
 }

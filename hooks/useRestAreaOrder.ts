@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+import type { Coordinates } from '@/lib/distance';
 import { sortByDistance, sortByFeaturedOrder, sortByName, type SortMode } from '@/lib/restAreaOrder';
 import { MINUTE_MS } from '@/lib/time';
-import type { Coordinates, LocationResult } from '@/services/types';
+import type { LocationResult } from '@/services/types';
 
 import { useSetting } from './useSetting';
 

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { isExpectedError } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
 import type { ToastState } from '@/stores/toastStore';
 
@@ -13,15 +12,15 @@ interface ToastActions extends Pick<ToastState, 'showToast' | 'hideToast'> {
 }
 
 export function useToast(): ToastActions {
-  const { toastStore, services } = useRuntime();
+  const { toastStore, reportUnexpectedError } = useRuntime();
   const { showToast, hideToast } = toastStore.getState();
   const getErrorMessage = useErrorMessage();
   const showError = useCallback(
     (error: unknown) => {
-      if (!isExpectedError(error)) services.crashReporter.reportError(error);
+      reportUnexpectedError(error);
       showToast({ type: 'error', message: getErrorMessage(error) });
     },
-    [services, showToast, getErrorMessage],
+    [reportUnexpectedError, showToast, getErrorMessage],
   );
   return { showToast, hideToast, showError };
 }

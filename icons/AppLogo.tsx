@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { brandColors } from '@/lib/colors';
 
 interface AppLogoProps {
   size: number;
@@ -9,9 +10,9 @@ interface AppLogoProps {
 export function AppLogo({ size }: AppLogoProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
-      <Rect width={100} height={100} rx={24} fill="#6066C5" />
-      <Path d="M30 39a22 22 0 1 1 22 22h-8L30 83z" fill="#FFFFFF" />
-      <Circle cx={52} cy={39} r={9.5} fill="#1FC47E" />
+      <Rect width={100} height={100} rx={24} fill={brandColors.violet} />
+      <Path d="M30 39a22 22 0 1 1 22 22h-8L30 83z" fill={brandColors.white} />
+      <Circle cx={52} cy={39} r={9.5} fill={brandColors.green} />
     </Svg>
   );
 }

@@ -11,6 +11,8 @@ export const brandColors = {
   violet: '#6066C5',
   mint: '#70FFAE',
   white: '#FFFFFF',
+  /** The dot in the app's logo. */
+  green: '#1FC47E',
   /** Secondary text on navy. */
   lavender: '#C9CBF0',
   /** Shapes on navy. */
@@ -22,6 +24,8 @@ export const brandColors = {
   scrim: 'rgba(10, 10, 30, 0.62)',
   transparent: 'transparent',
 } as const;
+
+export const googleColors = { red: '#EA4335', blue: '#4285F4', yellow: '#FBBC05', green: '#34A853' } as const;
 
 /** Indexed by congestion level, from Empty (0) to Full (3). */
 export const levelColors = ['#8FE0B8', '#3DBB8A', '#FFB224', '#E5484D'] as const;

@@ -64,6 +64,10 @@ export function listForecastDates(today: CalendarDate): CalendarDate[] {
   return Array.from({ length: FORECAST_DAY_COUNT }, (_, index) => addDays(today, index));
 }
 
+function countHours({ startHour, endHour }: HourRange): number {
+  return endHour - startHour;
+}
+
 /** The longest runs of hours at `level`, in chronological order. */
 function findLongestRanges(hourly: (number | null)[], level: Level): HourRange[] {
   const ranges: HourRange[] = [];
@@ -74,7 +78,7 @@ function findLongestRanges(hourly: (number | null)[], level: Level): HourRange[]
     else ranges.push({ startHour: hour, endHour: hour + 1 });
   });
   return ranges
-    .sort((first, second) => second.endHour - second.startHour - (first.endHour - first.startHour))
+    .sort((first, second) => countHours(second) - countHours(first))
     .slice(0, MAX_SUMMARY_RANGE_COUNT)
     .sort((first, second) => first.startHour - second.startHour);
 }

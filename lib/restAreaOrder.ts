@@ -1,9 +1,9 @@
-import { getDistanceKm, type Point } from './distance';
+import { getDistanceKm, type Coordinates } from './distance';
 
 export const SORT_MODES = ['featured', 'distance', 'name'] as const;
 export type SortMode = (typeof SORT_MODES)[number];
 
-interface Sortable extends Point {
+interface Sortable extends Coordinates {
   id: string;
   name: string;
   nameKana: string;
@@ -20,6 +20,6 @@ export function sortByName<Item extends Sortable>(restAreas: Item[], language: s
   return [...restAreas].sort((a, b) => a[field].localeCompare(b[field], language));
 }
 
-export function sortByDistance<Item extends Point>(restAreas: Item[], origin: Point): Item[] {
+export function sortByDistance<Item extends Coordinates>(restAreas: Item[], origin: Coordinates): Item[] {
   return [...restAreas].sort((a, b) => getDistanceKm(origin, a) - getDistanceKm(origin, b));
 }

@@ -28,6 +28,11 @@ export function getInitial(name: string): string {
   return initial.toUpperCase();
 }
 
+/** `author` is null for a deleted account. */
+export function formatAuthorName(author: { nickname: string } | null, t: TFunction): string {
+  return author?.nickname ?? t('common.deletedUser');
+}
+
 /** Returns the sentence that tells the user why `text` is outside `limits`, or undefined when it is within them. */
 export function getTextError(text: string, { minLength, maxLength }: TextLimits, t: TFunction): string | undefined {
   const length = countCharacters(text);

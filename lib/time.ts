@@ -27,13 +27,21 @@ export function isSameJapanDay(instant: Instant, otherInstant: Instant): boolean
   return toJapanTime(instant).isSame(toJapanTime(otherInstant), 'day');
 }
 
+export function isSameJapanYear(instant: Instant, otherInstant: Instant): boolean {
+  return toJapanTime(instant).year() === toJapanTime(otherInstant).year();
+}
+
+export function getJapanHour(instant: Instant): number {
+  return toJapanTime(instant).hour();
+}
+
 /** `pattern` is a dayjs format string; weekday and month names follow the language of `t`. */
 export function formatJapanTime(instant: Instant, pattern: string, t: TFunction): string {
   return toJapanTime(instant).locale(t('time.locale')).format(pattern);
 }
 
 export function formatDateTime(instant: Instant, nowMs: number, t: TFunction): string {
-  const isCurrentYear = toJapanTime(instant).year() === toJapanTime(nowMs).year();
+  const isCurrentYear = isSameJapanYear(instant, nowMs);
   return formatJapanTime(instant, t(isCurrentYear ? 'time.dateTimePattern' : 'time.yearDateTimePattern'), t);
 }
 

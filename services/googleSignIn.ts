@@ -43,10 +43,9 @@ export function createGoogleSignIn(clientId: string): GoogleSignIn {
         usePKCE: true,
       });
       const result = await request.promptAsync(GOOGLE_ENDPOINTS);
-      if (result.type === 'success' && result.params.code) {
-        return exchangeCode(request, result.params.code);
-      }
-      return { type: result.type === 'success' || result.type === 'error' ? 'refused' : 'cancelled' };
+      if (result.type === 'error') return { type: 'refused' };
+      if (result.type !== 'success') return { type: 'cancelled' };
+      return result.params.code ? exchangeCode(request, result.params.code) : { type: 'refused' };
     },
   };
 }

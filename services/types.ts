@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { ColorScheme } from '@/lib/colors';
+import type { Coordinates } from '@/lib/distance';
 
 /** `denied` means that only the system settings can grant the permission. */
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
@@ -82,18 +84,13 @@ export interface TimePickerProps {
   initialTime: string;
   confirmLabel: string;
   cancelLabel: string;
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   onConfirm: (time: string) => void;
   onCancel: () => void;
 }
 
 export interface SystemSettings {
   open(): Promise<void>;
-}
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
 }
 
 export type LocationResult =
@@ -111,6 +108,7 @@ export interface LocalPhoto {
   uri: string;
 }
 
+/** Only the camera needs a permission, so only it can be `denied`. */
 export type PickPhotoResult = { type: 'picked'; photo: LocalPhoto } | { type: 'cancelled' } | { type: 'denied' };
 
 export interface PhotoPicker {

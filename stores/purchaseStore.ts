@@ -96,7 +96,9 @@ export function createPurchaseStore({
 
           submitClaims() {
             // A reward token is single-use, so concurrent callers share one submission.
-            submission ??= submitRemainingClaims().finally(() => (submission = null));
+            submission ??= submitRemainingClaims().finally(() => {
+              submission = null;
+            });
             return submission;
           },
         };

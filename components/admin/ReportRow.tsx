@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { useRelativeTime } from '@/hooks/useClock';
+import { formatAuthorName } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 
 const AVATAR_SIZE = 34;
@@ -35,7 +36,7 @@ export function ReportRow({
         <Avatar user={reporter} size={AVATAR_SIZE} />
         <View style={styles.labels}>
           <Text size="small" weight="bold">
-            {reporter?.nickname ?? t('common.deletedUser')}
+            {formatAuthorName(reporter, t)}
           </Text>
           <Text size="caption" tone="textSecondary">
             {`${t(`moderation.reasons.${reason}.label`)} · ${age}`}

@@ -13,6 +13,7 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { useRestAreaName } from '@/hooks/useRestArea';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getReportValue } from '@/lib/status';
+import { formatAuthorName } from '@/lib/text';
 import { radii, spacing } from '@/lib/theme';
 
 interface ReportedContentProps {
@@ -48,7 +49,7 @@ export function ReportedContent({ item }: ReportedContentProps): ReactElement {
     <View style={styles.content}>
       <Text size="small" tone="textSecondary">
         <Text size="small" weight="bold">
-          {author?.nickname ?? t('common.deletedUser')}
+          {formatAuthorName(author, t)}
         </Text>
         {` · ${details.join(' · ')}`}
       </Text>

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
+import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { radii, spacing } from '@/lib/theme';
 
 /** The master switch, then two followed rest areas. */
 const ROW_COUNTS = [1, 3, 3];
 
 export function AlertSettingsSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
+    <SkeletonGroup style={styles.cards}>
       {ROW_COUNTS.map((rowCount, cardIndex) => (
         <Card key={cardIndex}>
           {Array.from({ length: rowCount }, (_, rowIndex) => (
@@ -23,7 +22,7 @@ export function AlertSettingsSkeleton(): ReactElement {
           ))}
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { useNowSelector } from '@/hooks/useClock';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { spacing } from '@/lib/theme';
-import { DAY_MS, formatJapanTime, isSameJapanDay, toJapanTime } from '@/lib/time';
+import { DAY_MS, formatJapanTime, isSameJapanDay, isSameJapanYear } from '@/lib/time';
 
 interface DateSeparatorProps {
   createdAt: string;
@@ -16,7 +16,7 @@ interface DateSeparatorProps {
 function formatDay(createdAt: string, nowMs: number, t: TFunction): string {
   if (isSameJapanDay(createdAt, nowMs)) return t('chat.today');
   if (isSameJapanDay(createdAt, nowMs - DAY_MS)) return t('chat.yesterday');
-  const isCurrentYear = toJapanTime(createdAt).year() === toJapanTime(nowMs).year();
+  const isCurrentYear = isSameJapanYear(createdAt, nowMs);
   return formatJapanTime(createdAt, t(isCurrentYear ? 'chat.datePattern' : 'chat.yearDatePattern'), t);
 }
 

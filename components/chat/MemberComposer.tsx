@@ -9,8 +9,8 @@ import { Text } from '@/components/common/Text';
 import { DraftPhoto } from '@/components/photos/DraftPhoto';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
 import { useComposer, type ComposerOptions } from '@/hooks/useComposer';
-import { useRestrictionMessage } from '@/hooks/useErrorMessage';
 
+import { useIsRestricted } from '@/hooks/useRestriction';
 import { ComposerInput } from './ComposerInput';
 import { useComposerStyles } from './composerStyles';
 import { SendButton } from './SendButton';
@@ -36,7 +36,7 @@ export function MemberComposer({
   const styles = useComposerStyles();
   const composer = useComposer(userId, options);
   const { openSourceMenu } = usePhotoPicker(composer.setPhoto);
-  const isRestricted = useRestrictionMessage() !== null;
+  const isRestricted = useIsRestricted();
   const { maxLength } = options.limits;
   const { characterCount, failureMessage, isSending } = composer;
   const isTooLong = characterCount > maxLength;

@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { PostBubble } from '@/components/posts/PostBubble';
-import { useRuntime } from '@/context/RuntimeContext';
-import { usePost } from '@/hooks/usePost';
+import { usePost, usePostCreatedAt } from '@/hooks/usePost';
 import { spacing } from '@/lib/theme';
 import { isSameJapanDay } from '@/lib/time';
 
@@ -19,14 +17,11 @@ interface MessageRowProps {
 /** It reads its own post from the store, so a change to one post re-renders one row. */
 export const MessageRow = memo(function MessageRow({
   postId,
-  previousPostId = '',
+  previousPostId,
   isFirstInHistory,
 }: MessageRowProps): ReactElement | null {
   const post = usePost(postId);
-  const previousCreatedAt = useStore(
-    useRuntime().postStore,
-    ({ postsById }) => postsById.get(previousPostId)?.createdAt,
-  );
+  const previousCreatedAt = usePostCreatedAt(previousPostId);
   if (!post) return null;
 
   const isFirstOfDay = previousCreatedAt ? !isSameJapanDay(previousCreatedAt, post.createdAt) : isFirstInHistory;

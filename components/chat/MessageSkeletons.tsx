@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Skeleton } from '@/components/common/Skeleton';
+import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { radii, spacing } from '@/lib/theme';
 
 const BUBBLE_WIDTHS = ['72%', '48%', '84%'] as const;
@@ -13,9 +13,8 @@ interface MessageSkeletonsProps {
 }
 
 export function MessageSkeletons({ rowCount, style }: MessageSkeletonsProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.list, style]}>
+    <SkeletonGroup style={[styles.list, style]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={34} height={34} borderRadius={radii.pill} />
@@ -25,7 +24,7 @@ export function MessageSkeletons({ rowCount, style }: MessageSkeletonsProps): Re
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -14,6 +14,7 @@ import { PostReactions } from '@/components/posts/PostReactions';
 import { PostThumbnail } from '@/components/posts/PostThumbnail';
 import { RemovedLabel } from '@/components/posts/RemovedLabel';
 import { usePostMenu } from '@/components/posts/usePostMenu';
+import { formatAuthorName } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 
 interface ThreadPostProps {
@@ -30,7 +31,7 @@ export function ThreadPost({ post }: ThreadPostProps): ReactElement {
       <View style={styles.author}>
         <Avatar user={post.author} />
         <Text weight="bold" numberOfLines={1} style={styles.nickname}>
-          {post.author?.nickname ?? t('common.deletedUser')}
+          {formatAuthorName(post.author, t)}
         </Text>
         {!isRemoved && (
           <IconButton

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { useRuntime } from '@/context/RuntimeContext';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
+import { useIsPostHidden } from '@/hooks/usePost';
 import { usePostActions } from '@/hooks/usePostActions';
 
 interface UnavailablePostProps {
@@ -16,7 +15,7 @@ export function UnavailablePost({ postId }: UnavailablePostProps): ReactElement 
   const { t } = useTranslation();
   const navigateBack = useNavigateBack();
   const { unhidePost } = usePostActions();
-  const isHidden = useStore(useRuntime().filterStore, ({ hiddenPostIds }) => hiddenPostIds.includes(postId));
+  const isHidden = useIsPostHidden(postId);
   const reason = isHidden ? 'hidden' : 'unavailable';
   return (
     <EmptyState

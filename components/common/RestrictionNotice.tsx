@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useRestrictionMessage } from '@/hooks/useErrorMessage';
-
+import { useRestrictionMessage } from '@/hooks/useRestriction';
 import { Notice } from './Notice';
 
 /** Renders nothing unless the signed-in member is restricted. */

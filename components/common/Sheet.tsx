@@ -27,7 +27,10 @@ export function Sheet({ title, children }: SheetProps): ReactElement {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > DISMISS_DISTANCE ? closeOverlay() : dragOffset.set(withTiming(0))));
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) closeOverlay();
+      else dragOffset.set(withTiming(0));
+    });
 
   return (
     <Animated.View entering={SlideInDown.duration(TRANSITION_MS)} style={styles.position}>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/lib/theme';
 
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface SkeletonListProps {
   rowCount?: number;
@@ -15,9 +15,8 @@ interface SkeletonListProps {
 
 /** The loading state of a list of cards. */
 export function SkeletonList({ rowCount = 4, imageSize = 44 }: SkeletonListProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.row}>
           <Skeleton width={imageSize} height={imageSize} borderRadius={radii.button} />
@@ -28,7 +27,7 @@ export function SkeletonList({ rowCount = 4, imageSize = 44 }: SkeletonListProps
           <Skeleton width={72} height={28} borderRadius={radii.pill} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

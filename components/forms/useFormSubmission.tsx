@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { isExpectedError } from '@/api/errors';
 import { Dialog } from '@/components/common/Dialog';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -30,7 +29,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   { save, onSaved, getErrorField }: FormSubmissionOptions<Values, Output>,
 ): FormSubmission {
   const { t } = useTranslation();
-  const { crashReporter } = useRuntime().services;
+  const { reportUnexpectedError } = useRuntime();
   const { openOverlay } = useOverlay();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -59,7 +58,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     try {
       await save(values);
     } catch (error) {
-      if (!isExpectedError(error)) crashReporter.reportError(error);
+      reportUnexpectedError(error);
       form.setError(getErrorField?.(error) ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
       return;
     }

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
+import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 
 const CARD_COUNT = 3;
 
 /** The loading state of a list of posts, each with its actions beneath it. */
 export function ContentSkeletons(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <Skeleton width="35%" height={18} />
@@ -21,7 +20,7 @@ export function ContentSkeletons(): ReactElement {
           <Skeleton height={MIN_TOUCH_SIZE} borderRadius={radii.button} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

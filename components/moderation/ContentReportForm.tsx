@@ -12,9 +12,9 @@ import { Text } from '@/components/common/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { useRestrictionMessage } from '@/hooks/useErrorMessage';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useReportContent } from '@/hooks/useReportContent';
+import { useIsRestricted } from '@/hooks/useRestriction';
 import { useToast } from '@/hooks/useToast';
 import { createTextSchema, TEXT_LIMITS } from '@/lib/text';
 
@@ -41,7 +41,7 @@ export function ContentReportForm({ postId, commentId }: ContentReportFormProps)
   const { t } = useTranslation();
   const navigateBack = useNavigateBack();
   const { showToast } = useToast();
-  const isRestricted = useRestrictionMessage() !== null;
+  const isRestricted = useIsRestricted();
   const form = useForm<ReportValues>({
     resolver: yupResolver(createReportSchema(t)),
     defaultValues: { reason: undefined, note: '' },

@@ -29,7 +29,9 @@ export function PhotoViewer({ initialPostId, album }: PhotoViewerProps): ReactEl
   const { isPending, error, refetch } = usePostRequest(initialPostId);
   const photos = useAlbumPhotos(postId, album);
   const index = photos.findIndex((candidate) => candidate.postId === postId);
-  const [previousPhoto, photo, nextPhoto] = [photos[index - 1], photos[index], photos[index + 1]];
+  const photo = photos[index];
+  const previousPhoto = photos[index - 1];
+  const nextPhoto = photos[index + 1];
 
   function renderPlaceholder(): ReactElement {
     if (isPending) return <Skeleton height={240} borderRadius={radii.card} />;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/common/Dialog';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useToast } from '@/hooks/useToast';
 import type { LocalPhoto, PhotoSource } from '@/services/types';
@@ -16,17 +17,18 @@ interface PhotoPickerActions {
 /** Picks a photo, and handles a denied permission and an unreadable file. */
 export function usePhotoPicker(onPhotoPicked: (photo: LocalPhoto) => void): PhotoPickerActions {
   const { t } = useTranslation();
-  const { services, runInBackground } = useRuntime();
+  const { services } = useRuntime();
+  const openSystemSettings = useOpenSystemSettings();
   const { openOverlay } = useOverlay();
   const { showToast } = useToast();
 
-  function showPermissionDialog(source: PhotoSource): void {
+  function showCameraDeniedDialog(): void {
     openOverlay(
       <Dialog
-        title={t(`photos.denied.${source}.title`)}
-        message={t(`photos.denied.${source}.message`)}
+        title={t('photos.cameraDenied.title')}
+        message={t('photos.cameraDenied.message')}
         confirmLabel={t('common.openSettings')}
-        onConfirmPress={() => runInBackground(services.systemSettings.open())}
+        onConfirmPress={openSystemSettings}
       />,
     );
   }
@@ -35,7 +37,7 @@ export function usePhotoPicker(onPhotoPicked: (photo: LocalPhoto) => void): Phot
     try {
       const result = await services.photos.pickPhoto(source);
       if (result.type === 'picked') onPhotoPicked(result.photo);
-      if (result.type === 'denied') showPermissionDialog(source);
+      if (result.type === 'denied') showCameraDeniedDialog();
     } catch {
       showToast({ type: 'error', message: t('photos.unreadable') });
     }

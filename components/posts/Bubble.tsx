@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { useUser } from '@/hooks/useUser';
 import { brandColors } from '@/lib/colors';
+import { formatAuthorName } from '@/lib/text';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 
 import { RemovedLabel } from './RemovedLabel';
@@ -53,7 +54,7 @@ export function Bubble({
       <View style={[styles.column, isOwn ? styles.ownColumn : styles.otherColumn]}>
         {!isOwn && (
           <Text size="small" weight="bold" tone="textSecondary" numberOfLines={1} style={styles.nickname}>
-            {author?.nickname ?? t('common.deletedUser')}
+            {formatAuthorName(author, t)}
           </Text>
         )}
         <Pressable

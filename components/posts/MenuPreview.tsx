@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Author } from '@/api/generated';
 import { Text } from '@/components/common/Text';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { formatAuthorName } from '@/lib/text';
 import { radii, spacing } from '@/lib/theme';
 
 interface MenuPreviewProps {
@@ -18,7 +19,7 @@ export function MenuPreview({ author, text }: MenuPreviewProps): ReactElement {
   return (
     <View style={useStyles().preview}>
       <Text size="small" weight="bold" tone="textSecondary" numberOfLines={1}>
-        {author?.nickname ?? t('common.deletedUser')}
+        {formatAuthorName(author, t)}
       </Text>
       {text !== '' && <Text numberOfLines={3}>{text}</Text>}
     </View>

@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useRestAreaName } from '@/hooks/useRestArea';
 import { useUser } from '@/hooks/useUser';
+import { formatAuthorName } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 
 import { PostChips } from './PostChips';
@@ -28,7 +29,7 @@ export function PostCard({ post, footer }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const restAreaName = useRestAreaName(post.restAreaId);
   const isOwn = useUser()?.id === post.userId;
-  const authorName = isOwn ? undefined : (post.author?.nickname ?? t('common.deletedUser'));
+  const authorName = isOwn ? undefined : formatAuthorName(post.author, t);
   return (
     <Card>
       <Touchable onPress={() => openThread(post.id)} style={styles.body}>

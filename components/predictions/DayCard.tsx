@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { useNowSelector } from '@/hooks/useClock';
 import { formatCalendarDate, getJapanDate } from '@/lib/calendar';
 import { spacing } from '@/lib/theme';
-import { toJapanTime } from '@/lib/time';
+import { getJapanHour } from '@/lib/time';
 
 import { ClosureNote } from './ClosureNote';
 import { EstimateHeading } from './EstimateHeading';
@@ -22,7 +22,7 @@ interface DayCardProps {
 export function DayCard({ prediction, closureHistory }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const { date, peakLevel } = prediction;
-  const currentHour = useNowSelector((nowMs) => (date === getJapanDate(nowMs) ? toJapanTime(nowMs).hour() : null));
+  const currentHour = useNowSelector((nowMs) => (date === getJapanDate(nowMs) ? getJapanHour(nowMs) : null));
   return (
     <Card style={styles.card}>
       <EstimateHeading title={formatCalendarDate(date, t('predictions.datePattern'), t)} prediction={prediction} />

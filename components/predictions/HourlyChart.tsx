@@ -65,7 +65,9 @@ export function HourlyChart({ prediction, currentHour }: HourlyChartProps): Reac
           aria-valuetext={`${hourLabel}, ${formatLevel(level, t)}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onLayout={({ nativeEvent }) => (chartWidth.current = nativeEvent.layout.width)}
+          onLayout={({ nativeEvent }) => {
+            chartWidth.current = nativeEvent.layout.width;
+          }}
         >
           <HourlyBars hourly={hourly} height={CHART_HEIGHT} currentHour={currentHour} selectedHour={selectedHour} />
         </View>

@@ -10,7 +10,7 @@ import { useNowSelector } from '@/hooks/useClock';
 import { useIsOffline } from '@/hooks/useConnection';
 import { useForecast } from '@/hooks/useForecast';
 import { spacing } from '@/lib/theme';
-import { toJapanTime } from '@/lib/time';
+import { getJapanHour } from '@/lib/time';
 
 import { ChartSkeleton } from './ChartSkeleton';
 import { ClosureNote } from './ClosureNote';
@@ -27,7 +27,7 @@ interface TodayCardProps {
 export function TodayCard({ restArea }: TodayCardProps): ReactElement {
   const { t } = useTranslation();
   const state = useForecast(restArea.id);
-  const hour = useNowSelector((nowMs) => toJapanTime(nowMs).hour());
+  const hour = useNowSelector(getJapanHour);
   const isOffline = useIsOffline();
 
   if (isOffline && state.status !== 'ready') {

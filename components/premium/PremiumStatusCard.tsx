@@ -14,6 +14,11 @@ import { getRemainingMs, REWARD_PASS_MS } from '@/lib/premium';
 import { spacing } from '@/lib/theme';
 import { formatDuration } from '@/lib/time';
 
+function getPlan(isSubscriber: boolean, remainingPassMs: number): 'subscription' | 'pass' | 'free' {
+  if (isSubscriber) return 'subscription';
+  return remainingPassMs > 0 ? 'pass' : 'free';
+}
+
 /** The subscription, the time left on a pass, or what premium is for. */
 export function PremiumStatusCard(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +28,7 @@ export function PremiumStatusCard(): ReactElement {
   const remainingMs = useNowSelector((nowMs) =>
     Math.min(getRemainingMs(user?.premiumUntil ?? null, nowMs), REWARD_PASS_MS),
   );
-  const plan = user?.subscriptionActive ? 'subscription' : remainingMs > 0 ? 'pass' : 'free';
+  const plan = getPlan(user?.subscriptionActive === true, remainingMs);
 
   return (
     <Card style={styles.card}>

@@ -8,10 +8,9 @@ import { Text } from '@/components/common/Text';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useNowSelector } from '@/hooks/useClock';
 import { useUser } from '@/hooks/useUser';
-import { getJapanDate } from '@/lib/calendar';
 import { getRemainingMs } from '@/lib/premium';
 import { spacing } from '@/lib/theme';
-import { formatJapanTime } from '@/lib/time';
+import { formatJapanTime, isSameJapanDay } from '@/lib/time';
 
 interface RewardAdOptionProps {
   isLoading: boolean;
@@ -26,7 +25,7 @@ export function RewardAdOption({ isLoading, disabled, onPress }: RewardAdOptionP
   const cooldownMessage = useNowSelector((nowMs) => {
     const waitMs = getRemainingMs(nextRewardAt, nowMs);
     if (waitMs === 0) return null;
-    const isToday = getJapanDate(nowMs + waitMs) === getJapanDate(nowMs);
+    const isToday = isSameJapanDay(nowMs + waitMs, nowMs);
     const time = formatJapanTime(nowMs + waitMs, 'HH:mm', t);
     return t(isToday ? 'premium.ad.nextToday' : 'premium.ad.nextTomorrow', { time });
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
-import { useRuntime } from '@/context/RuntimeContext';
+import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import type { RestAreaOrder } from '@/hooks/useRestAreaOrder';
 import { spacing } from '@/lib/theme';
 
@@ -14,12 +14,12 @@ interface LocationNoticeProps {
 /** Explains why a list that should be sorted by distance is alphabetical. */
 export function LocationNotice({ order }: LocationNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { services, runInBackground } = useRuntime();
+  const openSystemSettings = useOpenSystemSettings();
   if (order.locationProblem === null) return null;
 
   const action =
     order.locationProblem === 'denied'
-      ? { label: t('common.openSettings'), onPress: () => runInBackground(services.systemSettings.open()) }
+      ? { label: t('common.openSettings'), onPress: openSystemSettings }
       : { label: t('common.retry'), onPress: () => order.selectMode('distance') };
   return (
     <Notice

@@ -8,7 +8,7 @@ import { IconLine } from '@/components/common/IconLine';
 import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Text } from '@/components/common/Text';
 import { useIsOffline } from '@/hooks/useConnection';
-import { useRestrictionMessage } from '@/hooks/useErrorMessage';
+import { useIsRestricted } from '@/hooks/useRestriction';
 import { useStatusConfirmation } from '@/hooks/useStatusConfirmation';
 import { spacing } from '@/lib/theme';
 
@@ -27,7 +27,7 @@ export function StatusConfirmation({
 }: StatusConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const isRestricted = useRestrictionMessage() !== null;
+  const isRestricted = useIsRestricted();
   const { cooldown, isConfirming, confirmStatus } = useStatusConfirmation(restAreaId, supportingReport);
 
   if (isRestricted) return <RestrictionNotice />;

@@ -5,7 +5,8 @@ import type { RestArea } from '@/api/generated';
 import { IconLine } from '@/components/common/IconLine';
 import { useNowSelector } from '@/hooks/useClock';
 import { useCurrentHourLevel } from '@/hooks/useCurrentHourLevel';
-import { CONGESTION_LEVELS, getReportValue } from '@/lib/status';
+import { formatLevel } from '@/lib/predictions';
+import { getReportValue } from '@/lib/status';
 import { formatRelativeTime } from '@/lib/time';
 
 interface StatusHintsProps {
@@ -26,9 +27,7 @@ export function StatusHints({ restArea: { id, lastReport } }: StatusHintsProps):
     <>
       <IconLine icon="time-outline">{lastReportText}</IconLine>
       {level !== null && (
-        <IconLine icon="stats-chart">
-          {t('restAreas.hourEstimate', { level: t(`status.report.${CONGESTION_LEVELS[level]}`) })}
-        </IconLine>
+        <IconLine icon="stats-chart">{t('restAreas.hourEstimate', { level: formatLevel(level, t) })}</IconLine>
       )}
     </>
   );

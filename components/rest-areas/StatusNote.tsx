@@ -11,6 +11,7 @@ import { useNowSelector } from '@/hooks/useClock';
 import { useStatusNote } from '@/hooks/useStatusNote';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getReportValue } from '@/lib/status';
+import { formatAuthorName } from '@/lib/text';
 import { radii, spacing } from '@/lib/theme';
 import { formatRelativeTime } from '@/lib/time';
 
@@ -31,7 +32,7 @@ export function StatusNote({ restArea }: StatusNoteProps): ReactElement | null {
       <View style={styles.content}>
         <Text numberOfLines={2}>{post.text}</Text>
         <Text size="caption" tone="textSecondary" numberOfLines={1}>
-          {[t(`status.report.${reportValue}`), age, post.author?.nickname ?? t('common.deletedUser')].join(' · ')}
+          {[t(`status.report.${reportValue}`), age, formatAuthorName(post.author, t)].join(' · ')}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} />

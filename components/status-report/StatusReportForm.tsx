@@ -14,7 +14,7 @@ import { TextField } from '@/components/common/TextField';
 import { DraftPhoto } from '@/components/photos/DraftPhoto';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
 import { useIsOffline } from '@/hooks/useConnection';
-import { useRestrictionMessage } from '@/hooks/useErrorMessage';
+import { useIsRestricted } from '@/hooks/useRestriction';
 import { useStatusReportForm } from '@/hooks/useStatusReportForm';
 import { TEXT_LIMITS } from '@/lib/text';
 import { spacing } from '@/lib/theme';
@@ -35,7 +35,7 @@ export function StatusReportForm({ userId, restArea }: StatusReportFormProps): R
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const isRestricted = useRestrictionMessage() !== null;
+  const isRestricted = useIsRestricted();
   const { content, updateContent, ...form } = useStatusReportForm(userId, restArea.id);
   const { pickPhoto } = usePhotoPicker((photo) => updateContent({ photo }));
 

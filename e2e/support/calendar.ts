@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** The days of the shown month that have an estimate, on an English phone. */
-export function getUnlockedDays(page: Page) {
+function getUnlockedDays(page: Page) {
   return page.getByRole('button', { name: /(Sun|Mon|Tue|Wed|Thu|Fri|Sat) \d+ / });
 }
 

@@ -75,8 +75,6 @@ export async function createPhone(browser: Browser, serverUrl: string, options: 
       proxy.reconnect();
       await context.setOffline(false);
     },
-    /** Leaves the network on and makes the server unreachable, until `goOnline`. */
-    disconnectServer: proxy.disconnect,
     /** Presses a control that opens the camera or the photo library, and picks `content` or a generated JPEG. */
     async pickPhoto(control: Locator, content?: Buffer) {
       const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);

@@ -17,8 +17,5 @@ export const photos = {
   viewPost: 'View post',
   loadFailed: 'The full-size photo couldn’t be loaded.',
   unavailable: 'This photo is no longer available',
-  denied: {
-    camera: { title: 'Camera access is off', message: 'Allow Aiteru to use the camera in your phone’s settings.' },
-    library: { title: 'Photo access is off', message: 'Allow Aiteru to use your photos in your phone’s settings.' },
-  },
+  cameraDenied: { title: 'Camera access is off', message: 'Allow Aiteru to use the camera in your phone’s settings.' },
 };

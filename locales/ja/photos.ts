@@ -17,11 +17,5 @@ export const photos = {
   viewPost: '投稿を見る',
   loadFailed: '元のサイズの写真を読み込めませんでした。',
   unavailable: 'この写真は表示できません',
-  denied: {
-    camera: { title: 'カメラを使用できません', message: '端末の設定で、Aiteruにカメラの使用を許可してください。' },
-    library: {
-      title: '写真にアクセスできません',
-      message: '端末の設定で、Aiteruに写真へのアクセスを許可してください。',
-    },
-  },
+  cameraDenied: { title: 'カメラを使用できません', message: '端末の設定で、Aiteruにカメラの使用を許可してください。' },
 };

@@ -31,7 +31,7 @@ export const devicePhotoPicker: PhotoPicker = {
     const file = getDraftFile(photo);
     // React Native would report a missing file as a network failure.
     if (!file.exists) {
-      throw new Error(`The draft photo ${file.uri} does not exist`);
+      throw new Error(`the draft photo ${file.uri} does not exist`);
     }
     const body = new FormData();
     // React Native streams a part that has a `uri`; the DOM's FormData type does not describe it.

@@ -52,7 +52,7 @@ async function convertToJpeg(uri: string, store: JpegStore): Promise<string> {
         return await store.persist(jpeg.uri);
       }
     }
-    throw new Error(`The photo exceeds ${MAX_PHOTO_BYTES} bytes at JPEG quality ${JPEG_QUALITIES.at(-1)}`);
+    throw new Error(`the photo ${uri} exceeds ${MAX_PHOTO_BYTES} bytes at JPEG quality ${JPEG_QUALITIES.at(-1)}`);
   } finally {
     image.release();
   }
