@@ -71,8 +71,8 @@ export function createBroadcaster(
   onError: (error: unknown) => void,
 ): Broadcaster {
   const pendingEvents: ContentEvent[] = [];
-  const minorEventsById = new Map<string, ContentEvent>();
-  let coalescingTimer: NodeJS.Timeout | undefined;
+  /** By post or rest area id. */
+  const periodsById = new Map<string, { timer: NodeJS.Timeout; deferredEvent?: ContentEvent }>();
   let lastBatch = Promise.resolve();
 
   async function emitBatch(): Promise<void> {
@@ -86,23 +86,31 @@ export function createBroadcaster(
     pendingEvents.push(event);
   }
 
-  function flushMinorEvents(): void {
-    coalescingTimer = undefined;
-    for (const event of minorEventsById.values()) addToBatch(event);
-    minorEventsById.clear();
+  /** An isolated change is sent at once. Those that follow within its period are sent together when it ends. */
+  function addMinorChange(event: ContentEvent): void {
+    const id = 'postId' in event ? event.postId : event.restAreaId;
+    const period = periodsById.get(id);
+    if (period) {
+      period.deferredEvent = event;
+    } else {
+      addToBatch(event);
+      periodsById.set(id, { timer: setTimeout(() => endPeriod(id), COALESCING_PERIOD_MS) });
+    }
+  }
+
+  function endPeriod(id: string): void {
+    const deferredEvent = periodsById.get(id)?.deferredEvent;
+    periodsById.delete(id);
+    if (deferredEvent) addMinorChange(deferredEvent);
   }
 
   return {
     enqueue(event) {
-      if (isMinorChange(event)) {
-        minorEventsById.set('postId' in event ? event.postId : event.restAreaId, event);
-        coalescingTimer ??= setTimeout(flushMinorEvents, COALESCING_PERIOD_MS);
-      } else {
-        addToBatch(event);
-      }
+      if (isMinorChange(event)) addMinorChange(event);
+      else addToBatch(event);
     },
     async stop() {
-      clearTimeout(coalescingTimer);
+      for (const { timer } of periodsById.values()) clearTimeout(timer);
       await lastBatch;
     },
   };

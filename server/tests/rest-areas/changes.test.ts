@@ -27,6 +27,18 @@ describe('status:update', () => {
     await socket.waitForEvent('status:update', { photos: [expect.objectContaining({ postId: post.id })] });
   });
 
+  it('sends an isolated confirmation without waiting for a coalescing period', async ({ server, member }) => {
+    await (await server.createMember()).addStatus('daikoku', { congestion: 'full' });
+    const socket = await server.guest.connectSocket();
+    await socket.emit('room:join', { restAreaId: 'daikoku' });
+
+    await member.addStatus('daikoku', { congestion: 'full' });
+    const laterPost = await member.addMessage('Later');
+
+    await socket.waitForEvent('message:new', { id: laterPost.id });
+    expect(socket.getPayloads('status:update').at(-1)).toMatchObject({ reportCount: 2 });
+  });
+
   it('coalesces reports that confirm the status, and ends with the exact count', async ({ server }) => {
     const members = await server.createMembers(20);
     const socket = await server.guest.connectSocket();
