@@ -9,6 +9,8 @@ import { canViewPost, EMPTY_POST_DATA, getPosts, type PostStore } from './postSt
 /** A room that is further behind than this is reloaded instead. */
 const MAX_SYNC_PAGE_COUNT = 5;
 const SYNC_RETRY_DELAY_MS = 4000;
+/** A server fault makes every phone sync at once, so the rooms that nobody is waiting for are spread over this time. */
+const MAX_CACHE_REFRESH_DELAY_MS = 30_000;
 
 interface PostSyncOptions {
   api: AiteruApi;
@@ -52,6 +54,8 @@ export function createPostSync(options: PostSyncOptions): PostSync {
   const roomQueues = new Map<string, Promise<unknown>>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let abortController = new AbortController();
+  let cacheRefreshTimer: ReturnType<typeof setTimeout> | undefined;
+  let wasConnectionLost = false;
 
   function getSubscriptions(restAreaId: string): RoomSubscription[] {
     return [...subscriptions].filter((subscription) => subscription.restAreaId === restAreaId);
@@ -146,11 +150,18 @@ export function createPostSync(options: PostSyncOptions): PostSync {
     await Promise.allSettled([task]);
   }
 
-  /** Live rooms sync at once. The others only refresh the offline cache, so they take turns. */
-  async function syncAllRooms(): Promise<void> {
+  async function syncLiveRooms(): Promise<void> {
     const liveIds = new Set([...subscriptions].map(({ restAreaId }) => restAreaId));
     await Promise.all([...liveIds].map(attemptSync));
-    for (const restAreaId of getRestAreaIds()) if (!liveIds.has(restAreaId)) await attemptSync(restAreaId);
+  }
+
+  /** These only refresh the offline cache, so they sync one at a time. */
+  async function syncClosedRooms(): Promise<void> {
+    for (const restAreaId of getRestAreaIds()) if (!isSubscribed(restAreaId)) await attemptSync(restAreaId);
+  }
+
+  function syncAllRooms(): Promise<void> {
+    return syncLiveRooms().then(syncClosedRooms);
   }
 
   function storePost(post: Post): void {
@@ -174,7 +185,21 @@ export function createPostSync(options: PostSyncOptions): PostSync {
   }
 
   function handleSyncRequired(): void {
-    runInBackground(syncAllRooms());
+    runInBackground(syncLiveRooms());
+    clearTimeout(cacheRefreshTimer);
+    cacheRefreshTimer = setTimeout(
+      () => runInBackground(syncClosedRooms()),
+      Math.random() * MAX_CACHE_REFRESH_DELAY_MS,
+    );
+  }
+
+  function handleConnect(): void {
+    if (wasConnectionLost) handleSyncRequired();
+    else runInBackground(syncAllRooms());
+  }
+
+  function handleDisconnect(reason: string): void {
+    wasConnectionLost = reason !== 'io client disconnect';
   }
 
   return {
@@ -183,12 +208,16 @@ export function createPostSync(options: PostSyncOptions): PostSync {
     storeResponse,
 
     start() {
-      socket.on('connect', handleSyncRequired).on('sync:required', handleSyncRequired);
+      socket.on('connect', handleConnect).on('disconnect', handleDisconnect).on('sync:required', handleSyncRequired);
       socket.on('message:new', handleBroadcast).on('message:update', handleBroadcast);
       return () => {
-        socket.off('connect', handleSyncRequired).off('sync:required', handleSyncRequired);
+        socket
+          .off('connect', handleConnect)
+          .off('disconnect', handleDisconnect)
+          .off('sync:required', handleSyncRequired);
         socket.off('message:new', handleBroadcast).off('message:update', handleBroadcast);
         retryTimers.forEach((timer) => clearTimeout(timer));
+        clearTimeout(cacheRefreshTimer);
       };
     },
 

@@ -50,7 +50,7 @@ export function stubSocket({ socket }: Runtime) {
     joinRoom: stubs['room:join'],
     leaveRoom: stubs['room:leave'],
     sendMessage: stubs['message:send'],
-    receiveEvent: (event: keyof ServerEvents, payload?: unknown) =>
+    receiveEvent: (event: keyof ServerEvents | 'connect' | 'disconnect', payload?: unknown) =>
       act(async () => socket.listeners(event).forEach((listener) => listener(payload as never))),
   };
 }

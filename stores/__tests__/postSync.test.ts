@@ -94,9 +94,31 @@ it('syncs the remaining rest areas after one fails', async () => {
   const app = startApp();
   app.listPosts.mockRejectedValueOnce(new NetworkError('timeout'));
 
-  await app.receiveEvent('sync:required');
+  await app.postSync.syncAllRooms();
 
   expect(app.postStore.getState().rooms.shibaura).toBeDefined();
+});
+
+it('syncs the closed rooms at once on the first connection', async () => {
+  const app = startApp();
+
+  await app.receiveEvent('connect');
+
+  expect(app.listPosts).toHaveBeenCalledTimes(2);
+});
+
+it('delays only the closed rooms after a lost connection', async () => {
+  const app = startApp();
+  app.postSync.subscribeToRoom('daikoku');
+  await app.receiveEvent('disconnect', 'transport close');
+  app.listPosts.mockClear();
+  const getSyncedIds = () => app.listPosts.mock.calls.map(([options]) => options.path.id);
+
+  await app.receiveEvent('connect');
+  expect(getSyncedIds()).toEqual(['daikoku']);
+
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(getSyncedIds()).toEqual(['daikoku', 'shibaura']);
 });
 
 it('retries a failed sync of a live room', async () => {
