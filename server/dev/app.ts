@@ -22,9 +22,8 @@ interface DevControls {
 }
 
 async function readJson(c: Context): Promise<unknown> {
-  const text = await c.req.text();
   try {
-    return text === '' ? {} : (JSON.parse(text) as unknown);
+    return await c.req.json<unknown>();
   } catch {
     throw new ApiError('VALIDATION_FAILED', 'the request body is not JSON');
   }
@@ -47,7 +46,7 @@ export function createDevApp(services: Services, { clock, pushGateway }: DevCont
     const name = c.req.param('name');
     const job = findJob(name);
     if (!job) throw createNotFoundError('job', name);
-    await job.run(services, await readJson(c));
+    await job.run(services);
     return c.body(null, 204);
   });
 

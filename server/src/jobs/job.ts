@@ -8,7 +8,7 @@ export interface Job {
   /** For periods under a minute. Runs in every process, so `run` must be safe to run concurrently. */
   intervalMs?: number;
   /** A failed run is retried, so `run` must be idempotent. */
-  run(services: Services, payload: unknown): Promise<void>;
+  run(services: Services): Promise<void>;
 }
 
 interface EnqueueOptions {

@@ -20,7 +20,7 @@ export function createRunnerOptions(services: Services): RunnerOptions {
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(services.logger),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => job.run(services, payload)])),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, () => job.run(services)])),
   };
 }
 
@@ -67,9 +67,7 @@ export function startWorker(services: Services): Worker {
 
   const loops = [
     startLoop('job-queue', RESTART_DELAY_MS, () => runQueue(services, pgPool, signal)),
-    ...jobs.flatMap((job) =>
-      job.intervalMs ? [startLoop(job.name, job.intervalMs, () => job.run(services, {}))] : [],
-    ),
+    ...jobs.flatMap((job) => (job.intervalMs ? [startLoop(job.name, job.intervalMs, () => job.run(services))] : [])),
   ];
 
   return {

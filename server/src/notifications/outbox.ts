@@ -15,7 +15,7 @@ async function loadPreviousState(
 }
 
 /** Runs in the transaction that changed the status, so its cost must not depend on the number of followers. */
-export async function queueAlert(tx: Transaction, transition: StatusTransition): Promise<void> {
+export async function enqueueAlert(tx: Transaction, transition: StatusTransition): Promise<void> {
   const { restAreaId, previousStatus, status, changedAt } = transition;
   if (status === 'unknown' && previousStatus !== 'unknown') {
     return upsertUnknownPeriod(tx, restAreaId, { lastKnownStatus: previousStatus, unknownSince: changedAt });

@@ -1,5 +1,5 @@
 import type { Transaction } from '../db/database.js';
-import { queueAlert } from '../notifications/outbox.js';
+import { enqueueAlert } from '../notifications/outbox.js';
 import { publishEvents } from '../realtime/events.js';
 import type { Services } from '../services.js';
 import {
@@ -17,7 +17,7 @@ import { deriveStatus, type StatusTransition } from './status.js';
  */
 function handleStatusTransition(services: Services, tx: Transaction, transition: StatusTransition): Promise<void> {
   tx.afterCommit(() => services.logger.info(transition, 'status changed'));
-  return queueAlert(tx, transition);
+  return enqueueAlert(tx, transition);
 }
 
 /**

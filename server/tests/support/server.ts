@@ -74,10 +74,10 @@ export async function createTestServer({ env, adapters, hasDevRoutes }: TestServ
       return admin;
     },
     queryRows: async (sql: string, values?: unknown[]) => (await services.db.query(sql, values)).rows,
-    async runJob(name: string, payload: object = {}) {
+    async runJob(name: string) {
       const job = findJob(name);
       if (!job) throw new Error(`job ${name} is not registered`);
-      await job.run(services, payload);
+      await job.run(services);
     },
     /** Runs the enqueued jobs that are due by the database's time. */
     runQueuedJobs: () => runOnce({ ...createRunnerOptions(services), connectionString: databaseUrl, concurrency: 1 }),
