@@ -1,35 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { UnlockScreen } from '@/components/premium/UnlockScreen';
 
-import { Button } from '@/components/common/Button';
-import { Footer } from '@/components/common/Footer';
-import { Header } from '@/components/common/Header';
-import { Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
-import { PremiumContent } from '@/components/premium/PremiumContent';
-import { useNavigateBack } from '@/hooks/useNavigateBack';
-import { useIsPremium } from '@/hooks/usePremium';
-
-/** Premium as a stack screen, so that the locked feature that opened it is still beneath it after unlocking. */
 export default function UnlockRoute(): ReactElement {
-  const { t } = useTranslation();
-  const navigateBack = useNavigateBack();
   const { from } = useLocalSearchParams<{ from?: 'calendar' }>();
-  const isPremium = useIsPremium();
-  return (
-    <Screen header={<Header title={t('common.tabs.premium')} hasBackButton />}>
-      <ScrollContent hasBottomBar={isPremium}>
-        <PremiumContent hasMainAction={isPremium} />
-      </ScrollContent>
-      {isPremium && (
-        <Footer>
-          <Button
-            label={t(from === 'calendar' ? 'premium.backToCalendar' : 'premium.continue')}
-            onPress={navigateBack}
-          />
-        </Footer>
-      )}
-    </Screen>
-  );
+  return <UnlockScreen isFromCalendar={from === 'calendar'} />;
 }

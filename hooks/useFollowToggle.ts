@@ -6,9 +6,9 @@ import { useRuntime } from '@/context/RuntimeContext';
 
 import { useFollows } from './useFollows';
 import { useOpenSystemSettings } from './useOpenSystemSettings';
+import { useRequireMember } from './useRequireMember';
 import { useRestAreaLabels } from './useRestArea';
 import { useToast } from './useToast';
-import { useRequireMember } from './useUser';
 
 interface FollowToggle {
   isFollowing: boolean;

@@ -9,8 +9,9 @@ import { isClaimRefusal, type PremiumClaim } from '@/stores/purchaseStore';
 import type { Toast } from '@/stores/toastStore';
 
 import { useExclusiveMutation } from './useExclusiveMutation';
+import { useRequireMember } from './useRequireMember';
 import { useToast } from './useToast';
-import { useRequireMember, useUser } from './useUser';
+import { useUser } from './useUser';
 
 export type PremiumAction = 'subscribe' | 'restore' | 'watchAd' | 'confirm';
 

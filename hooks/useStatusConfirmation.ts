@@ -7,8 +7,8 @@ import { getReportValue, type ReportValue } from '@/lib/status';
 
 import { usePostStatus } from './usePostStatus';
 import { useReportCooldown } from './useReportCooldown';
+import { useRequireMember } from './useRequireMember';
 import { useToast } from './useToast';
-import { useRequireMember } from './useUser';
 
 interface StatusConfirmation {
   /** The remaining wait after the member's own report, such as "9 min", or null when there is none. */

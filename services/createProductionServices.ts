@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createSentryCrashReporter } from './crashReporter';
 import { createGoogleSignIn } from './googleSignIn';
 import { deviceLocation } from './location';
-import { NativeTimePicker } from './NativeTimePicker';
+import { NativeTimePicker } from './time-picker/NativeTimePicker';
 import { devicePhotoPicker } from './photos/devicePhotoPicker';
 import { devicePushGateway } from './pushGateway';
 import { deviceSystemSettings } from './systemSettings';

@@ -4,9 +4,10 @@ import type { Post } from '@/api/generated';
 import { ChatScreen } from '@/components/chat/ChatScreen';
 import type { Runtime } from '@/context/createRuntime';
 
-import { createPage, stubSocket } from './chatFixtures';
+import { createPage } from './chatFixtures';
 import { createRestArea } from './fixtures';
 import { renderWithRuntime, stubApi } from './runtime';
+import { stubSocket } from './socket';
 
 /** Opens Daikoku's chat on a connected socket, and waits for `posts` to load. */
 export async function renderChat(runtime: Runtime, posts: Post[] = []) {

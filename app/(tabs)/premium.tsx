@@ -1,18 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Header } from '@/components/common/Header';
-import { Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
-import { PremiumContent } from '@/components/premium/PremiumContent';
-
-export default function PremiumRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<Header title={t('common.tabs.premium')} />}>
-      <ScrollContent hasBottomBar>
-        <PremiumContent />
-      </ScrollContent>
-    </Screen>
-  );
-}
+export { PremiumScreen as default } from '@/components/premium/PremiumScreen';

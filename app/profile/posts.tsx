@@ -1,16 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Header } from '@/components/common/Header';
-import { MemberGate } from '@/components/common/MemberGate';
-import { Screen } from '@/components/common/Screen';
-import { MyPostList } from '@/components/profile/MyPostList';
-
-export default function MyPostsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<Header title={t('profile.myPosts.title')} hasBackButton />}>
-      <MemberGate message={t('profile.signInMessage')}>{() => <MyPostList />}</MemberGate>
-    </Screen>
-  );
-}
+export { MyPostsScreen as default } from '@/components/profile/MyPostsScreen';

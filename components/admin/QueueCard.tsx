@@ -6,7 +6,7 @@ import type { Author, ReportQueueItem, Restriction } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
-import { useModerationActions } from '@/hooks/useModeration';
+import { useModerationActions } from '@/hooks/useModerationActions';
 import { useOverlay } from '@/hooks/useOverlay';
 import { spacing } from '@/lib/theme';
 

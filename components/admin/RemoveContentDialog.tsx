@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/common/Dialog';
-import type { ContentReference } from '@/hooks/useModeration';
+import type { ContentReference } from '@/hooks/useModerationActions';
 
 interface RemoveContentDialogProps {
   targetType: ContentReference['targetType'];

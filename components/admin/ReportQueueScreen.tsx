@@ -5,8 +5,9 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
-import { useReportQueue, useRestrictions } from '@/hooks/useModeration';
 
+import { useReportQueue } from '@/hooks/useReportQueue';
+import { useRestrictions } from '@/hooks/useRestrictions';
 import { QueueCard } from './QueueCard';
 
 export function ReportQueueScreen(): ReactElement {

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Restriction } from '@/api/generated';
 import { Dialog } from '@/components/common/Dialog';
 import { UserCard } from '@/components/lists/UserCard';
-import { useModerationActions, useRestrictionEndFormatter } from '@/hooks/useModeration';
+import { useModerationActions } from '@/hooks/useModerationActions';
 import { useOverlay } from '@/hooks/useOverlay';
+import { useRestrictionEndFormatter } from '@/hooks/useRestrictions';
 
 interface RestrictionCardProps {
   restriction: Restriction;

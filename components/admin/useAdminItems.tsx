@@ -1,34 +1,17 @@
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Author } from '@/api/generated';
 import type { MenuItem } from '@/components/common/MenuSheet';
-import { useModerationActions, useRestrictions, type ContentReference } from '@/hooks/useModeration';
+import type { ContentReference } from '@/hooks/useModerationActions';
 import { useOverlay } from '@/hooks/useOverlay';
 
-import { RemoveContentDialog } from './RemoveContentDialog';
-import { RestrictSheet } from './RestrictSheet';
+import { RemoveOverlay } from './RemoveOverlay';
+import { RestrictOverlay } from './RestrictOverlay';
 
-// The overlays own their requests, because every row of a chat calls `useAdminItems`.
-
-function RemoveOverlay({ content }: { content: ContentReference }): ReactElement {
-  const { removeContent } = useModerationActions();
-  return <RemoveContentDialog targetType={content.targetType} onConfirmPress={() => removeContent(content)} />;
-}
-
-function RestrictOverlay({ author }: { author: Author }): ReactElement {
-  const { restrictUser } = useModerationActions();
-  const currentRestriction = useRestrictions().items?.find(({ user }) => user.id === author.id);
-  return (
-    <RestrictSheet
-      user={author}
-      currentRestriction={currentRestriction}
-      onConfirmPress={(restriction) => restrictUser(author, restriction)}
-    />
-  );
-}
-
-/** Returns the function that builds Restrict and Delete, with which an administrator acts without waiting for a report. */
+/**
+ * Returns the function that builds an administrator's Restrict and Delete items. Every row of a chat calls this hook,
+ * so the requests belong to the overlays.
+ */
 export function useAdminItems(): (content: ContentReference, author: Author | null) => MenuItem[] {
   const { t } = useTranslation();
   const { openOverlay } = useOverlay();

@@ -10,7 +10,7 @@ import { DraftPhoto } from '@/components/photos/DraftPhoto';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
 import { useComposer, type ComposerOptions } from '@/hooks/useComposer';
 
-import { useIsRestricted } from '@/hooks/useRestriction';
+import { useIsRestricted } from '@/hooks/useOwnRestriction';
 import { ComposerInput } from './ComposerInput';
 import { useComposerStyles } from './composerStyles';
 import { SendButton } from './SendButton';

@@ -13,8 +13,8 @@ import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
+import { useIsRestricted } from '@/hooks/useOwnRestriction';
 import { useReportContent } from '@/hooks/useReportContent';
-import { useIsRestricted } from '@/hooks/useRestriction';
 import { useToast } from '@/hooks/useToast';
 import { createTextSchema, TEXT_LIMITS } from '@/lib/text';
 

@@ -6,7 +6,7 @@ import type { Post } from '@/api/generated';
 import { Touchable } from '@/components/common/Touchable';
 import { useLikeState } from '@/hooks/usePost';
 import { usePostActions } from '@/hooks/usePostActions';
-import { useRequireMember } from '@/hooks/useUser';
+import { useRequireMember } from '@/hooks/useRequireMember';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 import { PostCount } from './PostCount';

@@ -8,7 +8,7 @@ import type { MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useBlockActions } from '@/hooks/useBlockActions';
 import { useOverlay } from '@/hooks/useOverlay';
-import { useRequireMember } from '@/hooks/useUser';
+import { useRequireMember } from '@/hooks/useRequireMember';
 
 interface ModerationTarget {
   author: Author | null;

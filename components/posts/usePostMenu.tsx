@@ -5,7 +5,7 @@ import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useOverlay } from '@/hooks/useOverlay';
 import { usePostActions } from '@/hooks/usePostActions';
-import { useRequireMember } from '@/hooks/useUser';
+import { useRequireMember } from '@/hooks/useRequireMember';
 import { getReportValue } from '@/lib/status';
 import { getLikeState } from '@/stores/postStore';
 

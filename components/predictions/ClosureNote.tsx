@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { useNowSelector } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { formatWeekday, type CalendarDate } from '@/lib/calendar';
-import { isClosureWeekdayRelevant, roundTime } from '@/lib/predictions';
+import { roundTime, isClosureWeekdayRelevant } from '@/lib/closureHistory';
 import { spacing } from '@/lib/theme';
 
 interface ClosureNoteProps {

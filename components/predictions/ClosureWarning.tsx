@@ -5,7 +5,7 @@ import { Notice } from '@/components/common/Notice';
 import { useNowSelector } from '@/hooks/useClock';
 import { useForecast } from '@/hooks/useForecast';
 import { formatWeekday } from '@/lib/calendar';
-import { isClosureLikely, roundTime } from '@/lib/predictions';
+import { roundTime, isClosureLikely } from '@/lib/closureHistory';
 
 interface ClosureWarningProps {
   restAreaId: string;

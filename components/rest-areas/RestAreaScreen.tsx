@@ -16,9 +16,9 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { TodayCard } from '@/components/predictions/TodayCard';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useRefreshRestAreas } from '@/hooks/useRefreshRestAreas';
+import { useRequireMember } from '@/hooks/useRequireMember';
 import { useRestAreaLabels } from '@/hooks/useRestArea';
 import { useTheme } from '@/hooks/useTheme';
-import { useRequireMember } from '@/hooks/useUser';
 
 import { OpenNearby } from './OpenNearby';
 import { RestAreaActions } from './RestAreaActions';

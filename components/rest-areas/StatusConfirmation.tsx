@@ -8,7 +8,7 @@ import { IconLine } from '@/components/common/IconLine';
 import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Text } from '@/components/common/Text';
 import { useIsOffline } from '@/hooks/useConnection';
-import { useIsRestricted } from '@/hooks/useRestriction';
+import { useIsRestricted } from '@/hooks/useOwnRestriction';
 import { useStatusConfirmation } from '@/hooks/useStatusConfirmation';
 import { spacing } from '@/lib/theme';
 

@@ -14,7 +14,7 @@ import { TextField } from '@/components/common/TextField';
 import { DraftPhoto } from '@/components/photos/DraftPhoto';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
 import { useIsOffline } from '@/hooks/useConnection';
-import { useIsRestricted } from '@/hooks/useRestriction';
+import { useIsRestricted } from '@/hooks/useOwnRestriction';
 import { useStatusReportForm } from '@/hooks/useStatusReportForm';
 import { TEXT_LIMITS } from '@/lib/text';
 import { spacing } from '@/lib/theme';

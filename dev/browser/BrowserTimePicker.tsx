@@ -2,7 +2,7 @@ import { type CSSProperties, type ReactElement, useState } from 'react';
 
 import { colorsByScheme } from '@/lib/colors';
 import { FONT_FAMILY, fontSizes, fontWeights, radii, spacing } from '@/lib/theme';
-import { TimePickerSheet } from '@/services/TimePickerSheet';
+import { TimePickerSheet } from '@/services/time-picker/TimePickerSheet';
 import type { TimePickerProps } from '@/services/types';
 
 export function BrowserTimePicker(props: TimePickerProps): ReactElement {

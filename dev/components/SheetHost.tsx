@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
+import { SCRIM_COLOR } from './useSystemColors';
 
 interface OpenSheet {
   element: ReactElement;
@@ -47,5 +48,5 @@ export function SheetHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', paddingTop: 56, backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  scrim: { flex: 1, justifyContent: 'flex-end', paddingTop: 56, backgroundColor: SCRIM_COLOR },
 });

@@ -18,6 +18,10 @@ const DARK_COLORS = {
   link: '#6DB2FF',
 };
 
+export const AD_COLORS = { background: '#0F6670', foreground: '#FFFFFF' } as const;
+
+export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.5)';
+
 export function useSystemColors(): typeof LIGHT_COLORS {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { useSystemColors } from '../components/useSystemColors';
+import { useSystemColors, AD_COLORS } from '../components/useSystemColors';
 import { useDevSettings } from '../devSettings';
 import { fakeSystemSettings } from './fakeSystemSettings';
 
@@ -24,7 +24,7 @@ export function FakeBanner(): ReactElement | null {
       ]}
     >
       <View style={styles.logo}>
-        <Ionicons aria-hidden name="car-sport" size={20} color="#FFFFFF" />
+        <Ionicons aria-hidden name="car-sport" size={20} color={AD_COLORS.foreground} />
       </View>
       <View style={styles.copy}>
         <Text numberOfLines={1} style={[styles.title, { color: colors.text }]}>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   pressed: { opacity: 0.7 },
-  logo: { padding: 7, borderRadius: 8, backgroundColor: '#0F6670' },
+  logo: { padding: 7, borderRadius: 8, backgroundColor: AD_COLORS.background },
   copy: { flex: 1 },
   title: { fontSize: 14, fontWeight: '700' },
   hint: { fontSize: 12 },

@@ -2,8 +2,9 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Billing, PurchaseResult } from '@/services/types';
 
+import { ActionRow } from '../components/ActionRow';
+import { RowGroup } from '../components/RowGroup';
 import { presentSheet } from '../components/SheetHost';
-import { ActionRow, RowGroup } from '../components/SystemRows';
 import { SystemSheet } from '../components/SystemSheet';
 import { loadDevSettings, useDevSettings } from '../devSettings';
 

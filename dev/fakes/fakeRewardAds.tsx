@@ -4,9 +4,11 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { RewardAdResult, RewardAds } from '@/services/types';
 
+import { ActionRow } from '../components/ActionRow';
+import { RowGroup } from '../components/RowGroup';
 import { presentSheet } from '../components/SheetHost';
-import { ActionRow, RowGroup } from '../components/SystemRows';
 import { SystemSheet } from '../components/SystemSheet';
+import { AD_COLORS } from '../components/useSystemColors';
 import { loadDevSettings, useDevSettings } from '../devSettings';
 
 function presentAd(userId: string): Promise<RewardAdResult> {
@@ -18,7 +20,7 @@ function presentAd(userId: string): Promise<RewardAdResult> {
       onClosePress={() => close({ type: 'cancelled' })}
     >
       <View style={styles.video}>
-        <Ionicons aria-hidden name="car-sport" size={56} color="#FFFFFF" />
+        <Ionicons aria-hidden name="car-sport" size={56} color={AD_COLORS.foreground} />
         <Text style={styles.caption}>Your ad could be here</Text>
       </View>
       <RowGroup>
@@ -53,6 +55,6 @@ export function createFakeRewardAds(): RewardAds {
 }
 
 const styles = StyleSheet.create({
-  video: { alignItems: 'center', gap: 8, paddingVertical: 44, borderRadius: 12, backgroundColor: '#0F6670' },
-  caption: { color: '#FFFFFF', fontSize: 17, fontWeight: '700' },
+  video: { alignItems: 'center', gap: 8, paddingVertical: 44, borderRadius: 12, backgroundColor: AD_COLORS.background },
+  caption: { color: AD_COLORS.foreground, fontSize: 17, fontWeight: '700' },
 });

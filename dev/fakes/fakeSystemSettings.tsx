@@ -1,55 +1,9 @@
-import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { deviceSystemSettings } from '@/services/systemSettings';
 import type { SystemSettings } from '@/services/types';
 
 import { presentSheet } from '../components/SheetHost';
-import { ActionRow, RowGroup, SwitchRow } from '../components/SystemRows';
-import { SystemSheet } from '../components/SystemSheet';
-import { useDevSettings } from '../devSettings';
-
-const VENDOR_SWITCHES = [
-  { key: 'isStoreAvailable', icon: 'card-outline', label: 'Store available' },
-  { key: 'hasAdVendor', icon: 'megaphone-outline', label: 'Ad vendor available' },
-  { key: 'hasRewardAd', icon: 'play-circle-outline', label: 'Reward ad loads' },
-  { key: 'hasBannerAd', icon: 'image-outline', label: 'Banner ad loads' },
-] as const;
-
-function SettingsSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const settings = useDevSettings();
-  return (
-    <SystemSheet
-      title="Test settings"
-      description="This stands in for the system settings, and controls the test store and the test ads."
-      closeLabel="Done"
-      onClosePress={onClose}
-    >
-      <RowGroup>
-        <SwitchRow
-          icon="notifications-outline"
-          label="Allow notifications"
-          value={settings.pushPermission === 'granted'}
-          onValueChange={(isAllowed) => useDevSettings.setState({ pushPermission: isAllowed ? 'granted' : 'denied' })}
-        />
-        {Platform.OS !== 'web' && (
-          <ActionRow icon="open-outline" label="Camera and location" onPress={deviceSystemSettings.open} />
-        )}
-      </RowGroup>
-      <RowGroup>
-        {VENDOR_SWITCHES.map(({ key, icon, label }) => (
-          <SwitchRow
-            key={key}
-            icon={icon}
-            label={label}
-            value={settings[key]}
-            onValueChange={(value) => useDevSettings.setState({ [key]: value })}
-          />
-        ))}
-      </RowGroup>
-    </SystemSheet>
-  );
-}
+import { SettingsSheet } from './SettingsSheet';
 
 export const fakeSystemSettings: SystemSettings = {
   async open() {

@@ -6,7 +6,7 @@ import { createGoogleSignIn } from '../googleSignIn';
 
 jest.mock('../crashReporter', () => ({ createSentryCrashReporter: jest.fn() }));
 jest.mock('../googleSignIn', () => ({ createGoogleSignIn: jest.fn() }));
-jest.mock('../NativeTimePicker', () => ({}));
+jest.mock('../time-picker/NativeTimePicker', () => ({}));
 jest.mock('../pushGateway', () => ({}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-secure-store', () => {

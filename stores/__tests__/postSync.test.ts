@@ -1,16 +1,11 @@
 import { NetworkError } from '@/api/errors';
 import type { Post, User } from '@/api/generated';
 import { startPostSync } from '@/context/postLifecycle';
-import {
-  createDeferred,
-  createNumberedPost,
-  createPage,
-  getRoomTexts,
-  getTimestamp,
-  stubSocket,
-} from '@/testing/chatFixtures';
+import { createNumberedPost, createPage, getRoomTexts, getTimestamp } from '@/testing/chatFixtures';
+import { createDeferred } from '@/testing/deferred';
 import { createRestArea, createUser } from '@/testing/fixtures';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+import { stubSocket } from '@/testing/socket';
 
 const member = createUser();
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createDeferred, createNumberedPost } from '@/testing/chatFixtures';
+import { createNumberedPost } from '@/testing/chatFixtures';
+import { createDeferred } from '@/testing/deferred';
 import { createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';
 import { renderChat } from '@/testing/renderChat';

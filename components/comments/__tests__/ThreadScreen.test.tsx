@@ -2,11 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Comment } from '@/api/generated';
-import { createPage, getTimestamp, stubSocket } from '@/testing/chatFixtures';
+import { createPage, getTimestamp } from '@/testing/chatFixtures';
 import { createPost, createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
 
+import { stubSocket } from '@/testing/socket';
 import { ThreadScreen } from '../ThreadScreen';
 
 const user = createUser();

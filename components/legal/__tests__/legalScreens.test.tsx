@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import AboutScreen from '@/app/about';
-import PrivacyNoticeScreen from '@/app/privacy';
-import CommunityRulesScreen from '@/app/rules';
+import { AboutScreen } from '../AboutScreen';
+import { PrivacyNoticeScreen } from '../PrivacyNoticeScreen';
+import { CommunityRulesScreen } from '../CommunityRulesScreen';
 import { en } from '@/locales/en';
 import { ja } from '@/locales/ja';
 import { createUser } from '@/testing/fixtures';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { RequestError } from '@/api/errors';
-import ReportContentScreen from '@/app/posts/[id]/report';
+import ContentReportRoute from '@/app/posts/[id]/report';
 import { createUser } from '@/testing/fixtures';
 import { fillField, pressButton, pressRadio } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
@@ -9,7 +9,7 @@ import { createTestRuntime, stubApi, stubApiError } from '@/testing/runtime';
 
 function renderForm({ query = '', user = createUser(), isOffline = false } = {}) {
   const runtime = createTestRuntime({ user, isOffline });
-  renderRoute(`/posts/post-1/report${query}`, { 'posts/[id]/report': ReportContentScreen }, runtime);
+  renderRoute(`/posts/post-1/report${query}`, { 'posts/[id]/report': ContentReportRoute }, runtime);
   return runtime;
 }
 

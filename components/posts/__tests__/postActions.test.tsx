@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { NetworkError } from '@/api/errors';
-import { createDeferred, createNumberedPost, getTimestamp } from '@/testing/chatFixtures';
+import { createNumberedPost, getTimestamp } from '@/testing/chatFixtures';
+import { createDeferred } from '@/testing/deferred';
 import { createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';
 import { renderChat } from '@/testing/renderChat';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import EditProfileScreen from '@/app/profile/edit';
+import { EditProfileScreen } from '../EditProfileScreen';
 import { createFakeServices } from '@/testing/fakeServices';
 import { createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';

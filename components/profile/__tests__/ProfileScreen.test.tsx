@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import ProfileScreen from '@/app/(tabs)/profile';
+import { ProfileScreen } from '../ProfileScreen';
 import type { Runtime } from '@/context/createRuntime';
 import { createUser } from '@/testing/fixtures';
 import { pressButton, pressRadio } from '@/testing/queries';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import BlockedMembersScreen from '@/app/profile/blocked-members';
-import HiddenPostsScreen from '@/app/profile/hidden-posts';
-import MyPostsScreen from '@/app/profile/posts';
+import { BlockedMembersScreen } from '../BlockedMembersScreen';
+import { HiddenPostsScreen } from '../HiddenPostsScreen';
+import { MyPostsScreen } from '../MyPostsScreen';
 import { createPost, createUser, getMinutesAgo } from '@/testing/fixtures';
 import { pressButton } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';

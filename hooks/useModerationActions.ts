@@ -1,12 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { Author, NewRestriction, ReportQueueItem, Restriction } from '@/api/generated';
+import type { Author, NewRestriction, ReportQueueItem } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { formatDateTime } from '@/lib/time';
 
-import { useListQuery, type ListQuery } from './useListQuery';
 import { useToast } from './useToast';
 
 export type ContentReference = Pick<ReportQueueItem, 'targetType' | 'targetId'>;
@@ -23,32 +20,6 @@ interface ModerationActions {
   liftRestriction: (user: Author) => void;
   /** True until the lists show the outcome of the last action. */
   isPending: boolean;
-}
-
-/** `totalCount` can exceed the items, which the server limits. */
-export function useReportQueue(): ListQuery<ReportQueueItem> & { totalCount: number | undefined } {
-  const { api } = useRuntime();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['admin', 'reports'],
-    queryFn: async () => (await api.listReportQueue()).data,
-    subscribed: useIsFocused(),
-  });
-  return { items: data?.items, totalCount: data?.totalCount, error, refetch };
-}
-
-export function useRestrictions(): ListQuery<Restriction> {
-  const { api } = useRuntime();
-  return useListQuery(['admin', 'restrictions'], async () => (await api.listRestrictions()).data.restrictions);
-}
-
-/** Returns the function that says how long a restriction lasts, such as "Until 2 Jan 00:30". */
-export function useRestrictionEndFormatter(): (restriction: Restriction) => string {
-  const { t } = useTranslation();
-  const { clockStore } = useRuntime();
-  return ({ restrictedUntil }) =>
-    restrictedUntil === null
-      ? t('admin.restrict.permanent')
-      : t('admin.restrictions.until', { date: formatDateTime(restrictedUntil, clockStore.getState().nowMs, t) });
 }
 
 export function useModerationActions(): ModerationActions {

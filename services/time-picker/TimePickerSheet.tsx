@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brandColors, colorsByScheme } from '@/lib/colors';
 import { FONT_FAMILY, fontSizes, fontWeights, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 
-import type { TimePickerProps } from './types';
+import type { TimePickerProps } from '../types';
 
 interface TimePickerSheetProps extends Omit<TimePickerProps, 'initialTime' | 'onConfirm'> {
   onConfirm: () => void;

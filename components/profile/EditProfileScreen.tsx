@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@/components/common/Header';
+import { MemberGate } from '@/components/common/MemberGate';
+import { Screen } from '@/components/common/Screen';
+import { ProfileForm } from './ProfileForm';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
+import { useToast } from '@/hooks/useToast';
+
+export function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigateBack = useNavigateBack();
+  const { showToast } = useToast();
+
+  function handleSaved(): void {
+    showToast({ type: 'success', message: t('profile.saved') });
+    navigateBack();
+  }
+
+  return (
+    <Screen header={<Header title={t('profile.editTitle')} hasBackButton />}>
+      <MemberGate message={t('profile.signInMessage')}>
+        {(user) => <ProfileForm user={user} submitLabel={t('common.save')} onSaved={handleSaved} />}
+      </MemberGate>
+    </Screen>
+  );
+}

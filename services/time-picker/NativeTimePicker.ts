@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+import { AndroidTimePicker } from './AndroidTimePicker';
+import { IosTimePicker } from './IosTimePicker';
+
+export const NativeTimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
