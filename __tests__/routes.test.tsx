@@ -5,6 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import { createFakePushGateway } from '@/testing/fakePushGateway';
 import { createRestArea, createUser } from '@/testing/fixtures';
 import { launchApp, openUrl, pressHardwareBack } from '@/testing/launchApp';
+import { pressButton } from '@/testing/queries';
 import { createTestRuntime } from '@/testing/runtime';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.aiteru' }));
@@ -17,10 +18,6 @@ function createAppRuntime(options: Parameters<typeof createTestRuntime>[0] = {})
   const runtime = createTestRuntime({ restAreas, ...options });
   runtime.settingsStore.setState({ hasSeenWelcome: true });
   return runtime;
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getHeading(name: string) {
@@ -47,7 +44,7 @@ describe('a link from a cold start', () => {
     runtime.settingsStore.setState({ hasSeenWelcome: false });
     await launchApp(runtime, 'aiteru://rest-areas/daikoku');
 
-    pressButton('I understand');
+    await pressButton('I understand');
 
     expect(getHeading('Daikoku')).toBeOnTheScreen();
   });
@@ -55,7 +52,7 @@ describe('a link from a cold start', () => {
   it.each(['aiteru://no/such/screen', 'aiteru://rest-areas/nowhere'])('leads from %s to the list', async (url) => {
     await launchApp(createAppRuntime(), url);
 
-    pressButton('Go to rest areas');
+    await pressButton('Go to rest areas');
 
     expect(screen.getByRole('button', { name: /^Daikoku,/ })).toBeOnTheScreen();
   });
@@ -122,14 +119,16 @@ describe('a tapped alert', () => {
 });
 
 it('recovers from an error in a screen on Retry', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  // React logs every error that a boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   const Banner = jest.fn((): null => {
     throw new Error('render failed');
   });
   await launchApp(createAppRuntime({ services: { bannerAds: { Banner } } }));
+  expect(logError).toHaveBeenCalledTimes(1);
   Banner.mockReturnValue(null);
 
-  await act(async () => pressButton('Retry'));
+  await pressButton('Retry');
 
   expect(screen.getByRole('button', { name: /^Daikoku,/ })).toBeOnTheScreen();
 });
@@ -150,7 +149,7 @@ describe("Android's Back", () => {
     expect(getHeading('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('closes the question and keeps the changes', async () => {
+  it('closes the confirmation and keeps the changes', async () => {
     await editNickname();
 
     await pressHardwareBack();

@@ -1,6 +1,6 @@
 import type { AiteruApi } from './generated';
 
-/** A photo of 2 MB needs far longer than other requests on a congested link. */
+/** A photo of 2 MB needs far longer than other requests on a congested network. */
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 /** Sends the multipart `body` and returns the photo's URL. `onProgress` receives values from 0 to 1. */

@@ -24,7 +24,7 @@ export default function RootLayout(): ReactElement {
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="(auth)/sign-in" options={{ animation: 'slide_from_bottom' }} />
-            {/* From iOS 26 a swipe anywhere goes back, which would take a drag across the hourly chart. */}
+            {/* From iOS 26 a swipe anywhere goes back, which would intercept a drag across the hourly chart. */}
             <Stack.Screen name="rest-areas/[id]/calendar" options={{ fullScreenGestureEnabled: false }} />
           </Stack>
         </OverlayHost>

@@ -83,7 +83,7 @@ export function createRuntime(services: AppServices): Runtime {
   }
 
   /** The post proves that its draft reached the server, even if the acknowledgement was lost. */
-  function settleDraft({ userId, kind, restAreaId, idempotencyKey }: Post): void {
+  function clearDeliveredDraft({ userId, kind, restAreaId, idempotencyKey }: Post): void {
     if (userId !== null) draftStore.getState().clearSentDraft(userId, `${kind}:${restAreaId}`, idempotencyKey);
   }
 
@@ -103,7 +103,7 @@ export function createRuntime(services: AppServices): Runtime {
     postStore,
     getUser: () => sessionStore.getState().user,
     getRestAreaIds: () => restAreaStore.getState().restAreas?.map(({ id }) => id) ?? [],
-    onPostReceived: settleDraft,
+    onPostReceived: clearDeliveredDraft,
     onAckTimeout: () => connectionStore.getState().reconnect(),
     runInBackground,
   });

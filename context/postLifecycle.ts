@@ -19,7 +19,7 @@ export function startPostSync(runtime: Runtime): Unsubscribe {
   const subscriptions = [
     postSync.start(),
     postCache.start(),
-    // The server filters and redacts posts per viewer, so another user starts from nothing.
+    // The server filters and redacts posts per viewer, so a change of user clears them.
     subscribeToUserId(sessionStore, () => {
       postSync.clearPosts();
       runInBackground(postCache.clearRooms());

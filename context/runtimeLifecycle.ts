@@ -29,7 +29,7 @@ function handleUserChange(runtime: Runtime, userId: string | null): void {
   runtime.runInBackground(runtime.queryClient.resetQueries());
 }
 
-/** The list was live until now, unless the app is waking up and only learns that the connection died earlier. */
+/** The list was live until now, unless the app is resuming and only now detects an earlier disconnection. */
 function handleConnectionLost({ restAreaStore, clockStore }: Runtime): void {
   if (AppState.currentState === 'background' || restAreaStore.getState().loadError !== null) return;
   restAreaStore.setState({ updatedAtMs: clockStore.getState().nowMs });
@@ -53,7 +53,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     sessionStore.subscribe(({ token }, previous) => {
       if (token !== previous.token) connectionStore.getState().reconnect();
     }),
-    // A follow of an inactive rest area is not listed, and leaves its free alert to the next follow.
+    // A follow of an inactive rest area is not listed, so a paused follow can become active.
     restAreaStore.subscribe(({ restAreas }, previous) => {
       if (restAreas?.length === previous.restAreas?.length) return;
       runInBackground(runtime.queryClient.invalidateQueries({ queryKey: ['me', 'follows'] }));

@@ -22,7 +22,7 @@ async function fetchServerState(runtime: Runtime): Promise<boolean> {
 }
 
 /**
- * Syncs on each connection, until the returned function is called. On a weak link the socket can stay connected while
+ * Syncs on each connection, until the returned function is called. On a slow network the socket can stay connected while
  * a request fails, and nothing else would correct the list then, so a failed sync is repeated with backoff and jitter.
  */
 export function startServerSync(runtime: Runtime): Unsubscribe {

@@ -6,7 +6,7 @@ import type { PermissionState } from '@/services/types';
 
 import { DEV_STORAGE_KEYS } from './storageKeys';
 
-/** What a phone, a store and an ad vendor would remember. */
+/** The persisted state of the fake phone, store and ad vendor. */
 export interface DevSettings {
   pushPermission: PermissionState;
   pushToken: string | null;

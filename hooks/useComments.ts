@@ -15,7 +15,7 @@ interface CommentThread {
   isLoading: boolean;
   /** Why the first page is missing; null once it has loaded. */
   error: unknown;
-  retry: () => void;
+  retryLoad: () => void;
   hasOlder: boolean;
   isLoadingOlder: boolean;
   loadOlder: () => void;
@@ -23,7 +23,7 @@ interface CommentThread {
   deleteComment: (commentId: string) => void;
 }
 
-/** A comment changes only by losing its text or its author, so the copy that has lost more is the newer one. */
+/** The only changes to a comment remove its text or its author, so the copy with more removals is the newer one. */
 function countRemovals({ state, author }: Comment): number {
   return Number(state === 'deleted') + Number(author === null);
 }
@@ -31,8 +31,8 @@ function countRemovals({ state, author }: Comment): number {
 function mergeComments(comments: Comment[]): Comment[] {
   const commentsById = new Map<string, Comment>();
   for (const comment of comments) {
-    const held = commentsById.get(comment.id);
-    if (!held || countRemovals(comment) > countRemovals(held)) commentsById.set(comment.id, comment);
+    const stored = commentsById.get(comment.id);
+    if (!stored || countRemovals(comment) > countRemovals(stored)) commentsById.set(comment.id, comment);
   }
   return [...commentsById.values()].sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }
@@ -105,7 +105,7 @@ export function useComments({ id: postId, restAreaId }: Post): CommentThread {
     comments,
     isLoading: query.isPending,
     error: pages ? null : query.error,
-    retry: () => void query.refetch(),
+    retryLoad: () => void query.refetch(),
     hasOlder: query.hasNextPage,
     isLoadingOlder: query.isFetchingNextPage,
     loadOlder: () => void query.fetchNextPage(),

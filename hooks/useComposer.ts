@@ -37,7 +37,7 @@ interface Composer {
   failureMessage: string | null;
   setText: (text: string) => void;
   setPhoto: (photo: LocalPhoto | null) => void;
-  send: () => Promise<void>;
+  sendDraft: () => Promise<void>;
 }
 
 /** A message stays in its persisted draft, under one idempotency key, until the server is known to have it. */
@@ -73,7 +73,7 @@ export function useComposer(userId: string, { draftKey, limits, sendMessage }: C
     updateDraft({ text: text.startsWith(sentDraft.text) ? text.slice(sentDraft.text.length) : text, photo: null });
   }
 
-  async function send(): Promise<void> {
+  async function sendDraft(): Promise<void> {
     const sentDraft = getDraft();
     if (!sentDraft || isSendingRef.current) return;
     isSendingRef.current = true;
@@ -110,6 +110,6 @@ export function useComposer(userId: string, { draftKey, limits, sendMessage }: C
     failureMessage: hasFailed ? t('chat.notSent', { reason: getErrorMessage(failure.error) }) : null,
     setText,
     setPhoto: (photo) => updateDraft({ photo }),
-    send,
+    sendDraft,
   };
 }

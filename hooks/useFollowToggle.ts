@@ -22,11 +22,11 @@ export function useFollowToggle(restArea: RestArea): FollowToggle {
   const { showToast } = useToast();
   const { name } = useRestAreaLabels(restArea);
   const requireMember = useRequireMember();
-  const { data: follows, update } = useFollows();
+  const { data: follows, submitChange } = useFollows();
   const restAreaId = restArea.id;
   const follow = follows?.find((candidate) => candidate.restAreaId === restAreaId);
 
-  /** Says whether alerts will really arrive. */
+  /** Tells the member whether this follow will produce alerts. */
   function showFollowToast(isPaused: boolean): void {
     if (pushStore.getState().permission !== 'granted') {
       const action = { label: t('common.openSettings'), onPress: openSystemSettings };
@@ -42,17 +42,17 @@ export function useFollowToggle(restArea: RestArea): FollowToggle {
   function startFollowing(): void {
     const permissionRequest = pushStore.getState().requestPermission();
     runInBackground(permissionRequest);
-    update({ restAreaId, toggles: {} }, (savedFollow) => {
+    submitChange({ restAreaId, toggles: {} }, (savedFollow) => {
       const showOutcome = (): void => showFollowToast(savedFollow?.isPaused === true);
       permissionRequest.then(showOutcome, showOutcome);
     });
   }
 
   function stopFollowing({ notifyFull, notifyOpen }: FollowUpdate): void {
-    const undo = (): void => update({ restAreaId, toggles: { notifyFull, notifyOpen } });
-    const action = { label: t('common.undo'), onPress: undo };
+    const undoUnfollow = (): void => submitChange({ restAreaId, toggles: { notifyFull, notifyOpen } });
+    const action = { label: t('common.undo'), onPress: undoUnfollow };
     showToast({ type: 'info', message: t('alerts.follow.unfollowed', { name }), action });
-    update({ restAreaId, toggles: null });
+    submitChange({ restAreaId, toggles: null });
   }
 
   return {

@@ -24,10 +24,10 @@ export interface Forecast {
 
 type ForecastState =
   | { status: 'loading' }
-  | { status: 'error'; error: unknown; retry: () => void }
+  | { status: 'error'; error: unknown; retryLoad: () => void }
   | { status: 'ready'; forecast: Forecast };
 
-/** The cached response outlives midnight and the end of premium, so both are applied to it on every render. */
+/** The response stays cached past midnight and the end of premium, so both are applied to it on every render. */
 export function useForecast(restAreaId: string): ForecastState {
   const { api } = useRuntime();
   const todayDate = useNowSelector(getJapanDate);
@@ -52,5 +52,5 @@ export function useForecast(restAreaId: string): ForecastState {
   if (data && today) {
     return { status: 'ready', forecast: { today, predictionsByDate, closureHistory: data.closureHistory, isLocked } };
   }
-  return error && !isFetching ? { status: 'error', error, retry: () => void refetch() } : { status: 'loading' };
+  return error && !isFetching ? { status: 'error', error, retryLoad: () => void refetch() } : { status: 'loading' };
 }

@@ -8,7 +8,7 @@ export interface ListQuery<Item> {
   error: Error | null;
   refetch: () => Promise<unknown>;
   /** Present while the server has older items. */
-  nextPage?: { isLoading: boolean; load: () => void };
+  nextPage?: { isLoading: boolean; loadItems: () => void };
 }
 
 /** A list without paging. It is fetched again whenever its screen regains the focus. */

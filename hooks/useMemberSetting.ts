@@ -15,9 +15,9 @@ export interface MemberSetting<Data, Change, Result> {
   /** Undefined for a guest and until the first load succeeds. */
   data: Data | undefined;
   error: unknown;
-  retry: () => void;
+  retryLoad: () => void;
   /** Shows `change` at once. A failure is rolled back and shown in a toast. */
-  update: (change: Change, onSaved?: (result: Result) => void) => void;
+  submitChange: (change: Change, onSaved?: (result: Result) => void) => void;
 }
 
 /**
@@ -57,7 +57,7 @@ export function useMemberSetting<Data, Change, Result>({
   return {
     data: isMember && data !== undefined ? pendingChanges.reduce<Data>(applyChange, data) : undefined,
     error,
-    retry: () => void refetch(),
-    update: (change, onSaved) => mutate(change, { onSuccess: (result) => onSaved?.(result) }),
+    retryLoad: () => void refetch(),
+    submitChange: (change, onSaved) => mutate(change, { onSuccess: (result) => onSaved?.(result) }),
   };
 }

@@ -9,7 +9,7 @@ import { useToast } from './useToast';
 export type ContentReference = Pick<ReportQueueItem, 'targetType' | 'targetId'>;
 
 interface ModerationRequest {
-  send: () => Promise<unknown>;
+  sendRequest: () => Promise<unknown>;
   successMessage: string;
 }
 
@@ -27,7 +27,7 @@ export function useModerationActions(): ModerationActions {
   const { api, queryClient } = useRuntime();
   const { showToast, showError } = useToast();
   const { mutate, isPending } = useMutation({
-    mutationFn: ({ send }: ModerationRequest) => send(),
+    mutationFn: ({ sendRequest }: ModerationRequest) => sendRequest(),
     onSuccess: (_response, { successMessage }) => showToast({ type: 'success', message: successMessage }),
     onError: showError,
     // Also after a refusal, whose usual cause is that another administrator acted first.
@@ -38,22 +38,22 @@ export function useModerationActions(): ModerationActions {
     isPending,
     dismissReports: ({ targetType, targetId }) =>
       mutate({
-        send: () => api.dismissReports({ path: { targetType, targetId } }),
+        sendRequest: () => api.dismissReports({ path: { targetType, targetId } }),
         successMessage: t('admin.dismiss.done'),
       }),
     removeContent: ({ targetType, targetId }) =>
       mutate({
-        send: () => api.removeReportedContent({ path: { targetType, targetId } }),
+        sendRequest: () => api.removeReportedContent({ path: { targetType, targetId } }),
         successMessage: t(`admin.remove.${targetType}.done`),
       }),
     restrictUser: ({ id, nickname }, body) =>
       mutate({
-        send: () => api.restrictUser({ path: { id }, body }),
+        sendRequest: () => api.restrictUser({ path: { id }, body }),
         successMessage: t('admin.restrict.done', { nickname }),
       }),
     liftRestriction: ({ id, nickname }) =>
       mutate({
-        send: () => api.liftRestriction({ path: { id } }),
+        sendRequest: () => api.liftRestriction({ path: { id } }),
         successMessage: t('admin.lift.done', { nickname }),
       }),
   };

@@ -8,10 +8,10 @@ import type { LocalPhoto } from '@/services/types';
 interface PhotoUpload {
   /** From 0 to 1 during an upload, and null otherwise. */
   uploadProgress: number | null;
-  /** Uploads `photo`, then calls `send` with its URL. A retry with the same photo reuses the upload. */
+  /** Uploads `photo`, then calls `sendRequest` with its URL. A retry with the same photo reuses the upload. */
   sendWithPhoto: <Result>(
     photo: LocalPhoto | null,
-    send: (photoUrl: string | null) => Promise<Result>,
+    sendRequest: (photoUrl: string | null) => Promise<Result>,
   ) => Promise<Result>;
 }
 
@@ -35,16 +35,16 @@ export function usePhotoUpload(): PhotoUpload {
   return {
     uploadProgress,
     async sendWithPhoto(photo, send) {
-      if (photo === null) return send(null);
+      if (photo === null) return sendRequest(null);
       if (lastUpload.current?.uri === photo.uri) {
         try {
-          return await send(lastUpload.current.url);
+          return await sendRequest(lastUpload.current.url);
         } catch (error) {
           // An earlier upload that has expired or is attached already is replaced below.
           if (!hasErrorCode(error, 'INVALID_PHOTO')) throw error;
         }
       }
-      return send(await createUpload(photo));
+      return sendRequest(await createUpload(photo));
     },
   };
 }

@@ -28,7 +28,7 @@ export function usePostActions(): PostActions {
     runInBackground(queryClient.invalidateQueries({ queryKey: ['me'] }));
   }
 
-  /** Sends one request at a time, so that the last tap wins whatever the network does. */
+  /** Sends one request at a time, so that the server ends in the state of the last tap. */
   async function sendLike(postId: string, isLiked: boolean): Promise<void> {
     const options = { path: { id: postId } };
     await postSync.storeResponse(isLiked ? api.likePost(options) : api.unlikePost(options));

@@ -84,7 +84,7 @@ export function usePremiumActions(): PremiumActions {
     if (action === 'confirm') return confirmClaims();
     if (action === 'restore') return restorePurchase();
 
-    // Nobody should pay or watch an ad for nothing, and another phone may have changed the account.
+    // Another device may have changed the account, so eligibility is checked before a payment or an ad.
     await sessionActions.refreshUser();
     const { user } = sessionStore.getState();
     if (user === null) return null;

@@ -25,7 +25,7 @@ export function usePostList(operation: 'listMyPosts' | 'listHiddenPosts'): ListQ
     getNextPageParam: ({ posts, hasMore }) => (hasMore ? posts.at(-1)?.createdAt : undefined),
     subscribed: useIsFocused(),
   });
-  const nextPage = { isLoading: isFetchingNextPage, load: () => void fetchNextPage({ cancelRefetch: false }) };
+  const nextPage = { isLoading: isFetchingNextPage, loadItems: () => void fetchNextPage({ cancelRefetch: false }) };
   return {
     items: data?.pages.flatMap(({ posts }) => posts),
     error,

@@ -7,7 +7,7 @@ import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 interface PushProblem {
   type: 'denied' | 'undetermined' | 'unregistered';
-  resolve: () => void;
+  resolveProblem: () => void;
 }
 
 /** Why this phone gets no alerts, with the action that resolves it. Null when nothing is known to be wrong. */
@@ -17,10 +17,10 @@ export function usePushProblem(): PushProblem | null {
   const { permission, hasRegistrationFailed, requestPermission, syncPushToken } = useStore(pushStore);
   const isOffline = useIsOffline();
 
-  if (permission === 'denied') return { type: 'denied', resolve: openSystemSettings };
+  if (permission === 'denied') return { type: 'denied', resolveProblem: openSystemSettings };
   if (permission === 'undetermined')
-    return { type: 'undetermined', resolve: () => runInBackground(requestPermission()) };
+    return { type: 'undetermined', resolveProblem: () => runInBackground(requestPermission()) };
   // The next connection repeats the registration.
   if (!hasRegistrationFailed || isOffline) return null;
-  return { type: 'unregistered', resolve: () => runInBackground(syncPushToken()) };
+  return { type: 'unregistered', resolveProblem: () => runInBackground(syncPushToken()) };
 }

@@ -5,7 +5,7 @@ import { useRuntime } from '@/context/RuntimeContext';
 import { useToast } from './useToast';
 
 /** Pull to refresh: reloads the list and the screen's other data, and retries a lost connection at once. */
-export function useRefreshRestAreas(): { isRefreshing: boolean; refresh: () => void } {
+export function useRefreshRestAreas(): { isRefreshing: boolean; refreshRestAreas: () => void } {
   const { restAreaStore, connectionStore, queryClient, runInBackground } = useRuntime();
   const { showError } = useToast();
   const { isPending, mutate } = useMutation({
@@ -17,5 +17,5 @@ export function useRefreshRestAreas(): { isRefreshing: boolean; refresh: () => v
     },
     onError: showError,
   });
-  return { isRefreshing: isPending, refresh: () => mutate() };
+  return { isRefreshing: isPending, refreshRestAreas: () => mutate() };
 }

@@ -34,7 +34,7 @@ export function useIsStatusExpired(restArea: RestArea): boolean {
   return useNowSelector((nowMs) => isStatusExpired(restArea, nowMs));
 }
 
-/** What the status rests on, such as "3 reports in 30 min". */
+/** The reports behind the status, such as "3 reports in 30 min". */
 export function useStatusSource(restArea: RestArea): string {
   const { t } = useTranslation();
   const { reportCount, oldestReportAt } = restArea;

@@ -33,7 +33,7 @@ export function useRestAreaOrder(): RestAreaOrder {
   const isDistanceMode = sortMode === 'distance';
 
   // Only the user's own choice of distance sorting may show the permission prompt; later reads are silent.
-  const promptForLocation = useMutation({
+  const promptMutation = useMutation({
     mutationFn: () => services.location.getLocation({ canPrompt: true }),
     onSuccess(result) {
       queryClient.setQueryData(LOCATION_QUERY_KEY, result);
@@ -65,8 +65,8 @@ export function useRestAreaOrder(): RestAreaOrder {
     appliedMode: isDistanceMode && coordinates === null ? 'name' : sortMode,
     coordinates,
     locationProblem: location && location.type !== 'located' ? location.type : null,
-    isLocating: promptForLocation.isPending || locationQuery.isLoading,
-    selectMode: (mode) => (mode === 'distance' ? promptForLocation.mutate() : setSortMode(mode)),
+    isLocating: promptMutation.isPending || locationQuery.isLoading,
+    selectMode: (mode) => (mode === 'distance' ? promptMutation.mutate() : setSortMode(mode)),
     sortRestAreas(restAreas) {
       if (coordinates) return sortByDistance(restAreas, coordinates);
       return sortMode === 'featured' ? sortByFeaturedOrder(restAreas) : sortByName(restAreas, i18n.language);

@@ -8,7 +8,7 @@ import { useIsOffline } from './useConnection';
 
 type RestAreasState =
   | { status: 'loading' }
-  | { status: 'error'; error: unknown; retry: () => void }
+  | { status: 'error'; error: unknown; retryLoad: () => void }
   | { status: 'ready'; restAreas: RestArea[] };
 
 const OFFLINE_ERROR = new NetworkError('the socket is offline and no rest area list is cached');
@@ -20,12 +20,12 @@ export function useRestAreas(): RestAreasState {
   const loadError = useStore(restAreaStore, (state) => state.loadError);
   const isOffline = useIsOffline();
 
-  function retry(): void {
+  function retryLoad(): void {
     if (isOffline) connectionStore.getState().reconnect();
     runInBackground(restAreaStore.getState().loadRestAreas());
   }
 
   if (restAreas !== null) return { status: 'ready', restAreas };
   const error = loadError ?? (isOffline ? OFFLINE_ERROR : null);
-  return error === null ? { status: 'loading' } : { status: 'error', error, retry };
+  return error === null ? { status: 'loading' } : { status: 'error', error, retryLoad };
 }

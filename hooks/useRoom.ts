@@ -20,10 +20,10 @@ export interface ReadyRoom {
   loadOlder: () => void;
   /** True when the posts may have a gap although the app is online. */
   hasSyncFailed: boolean;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
-type RoomState = { status: 'loading' } | { status: 'error'; error: unknown; retry: () => void } | ReadyRoom;
+type RoomState = { status: 'loading' } | { status: 'error'; error: unknown; retryLoad: () => void } | ReadyRoom;
 
 /** It selects the few excluded ids, because comparing every shown id on each store change is slow in a long chat. */
 function useShownPostIds(restAreaId: string): string[] {
@@ -52,30 +52,30 @@ export function useRoom(restAreaId: string): RoomState {
   const hasOlder = useStore(postStore, ({ rooms }) => rooms[restAreaId]?.hasOlder);
   const syncError = useStore(postStore, ({ syncErrors }) => syncErrors[restAreaId] ?? null);
   const postIds = useShownPostIds(restAreaId);
-  const olderPage = useMutation({ mutationFn: () => postSync.loadOlderPosts(restAreaId) });
+  const olderPageMutation = useMutation({ mutationFn: () => postSync.loadOlderPosts(restAreaId) });
 
   useEffect(() => postSync.subscribeToRoom(restAreaId), [postSync, restAreaId]);
 
-  function retry(): void {
+  function retryLoad(): void {
     if (isOffline) connectionStore.getState().reconnect();
     else runInBackground(postSync.syncRoom(restAreaId));
   }
 
   function loadOlder(): void {
-    if (hasOlder && !isOffline && !olderPage.isPending) olderPage.mutate();
+    if (hasOlder && !isOffline && !olderPageMutation.isPending) olderPageMutation.mutate();
   }
 
   if (hasOlder === undefined) {
     const error = syncError ?? (isOffline ? OFFLINE_ERROR : null);
-    return error === null ? { status: 'loading' } : { status: 'error', error, retry };
+    return error === null ? { status: 'loading' } : { status: 'error', error, retryLoad };
   }
   return {
     status: 'ready',
     postIds,
     hasOlder,
-    isLoadingOlder: olderPage.isPending,
+    isLoadingOlder: olderPageMutation.isPending,
     loadOlder,
     hasSyncFailed: syncError !== null && !isOffline,
-    retry,
+    retryLoad,
   };
 }

@@ -45,12 +45,7 @@ export function useSignIn(): SignInFlow {
     }
   }
 
-  const {
-    isPending,
-    data: outcome,
-    error,
-    mutate,
-  } = useExclusiveMutation({
+  const mutation = useExclusiveMutation({
     async mutationFn(): Promise<SignInOutcome> {
       const result = await requestIdToken();
       if (result.type !== 'success') return result.type;
@@ -65,13 +60,14 @@ export function useSignIn(): SignInFlow {
   }
 
   function getFailureMessage(): string | null {
+    const { data: outcome, error } = mutation;
     if (error) return getErrorMessage(error);
     return outcome === 'cancelled' || outcome === 'refused' ? t(`auth.${outcome}`) : null;
   }
 
   return {
-    isSigningIn: isPending,
+    isSigningIn: mutation.isPending,
     failureMessage: getFailureMessage(),
-    signIn: () => mutate(undefined, { onSuccess: handleOutcome }),
+    signIn: () => mutation.mutate(undefined, { onSuccess: handleOutcome }),
   };
 }

@@ -12,7 +12,7 @@ import { useToast } from './useToast';
 
 interface StatusConfirmation {
   /** The remaining wait after the member's own report, such as "9 min", or null when there is none. */
-  cooldown: string | null;
+  remainingCooldown: string | null;
   isConfirming: boolean;
   confirmStatus: () => void;
 }
@@ -22,7 +22,7 @@ export function useStatusConfirmation(restAreaId: string, supportingReport: Stat
   const requireMember = useRequireMember();
   const { showToast } = useToast();
   const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
-  const cooldown = useReportCooldown(restAreaId);
+  const remainingCooldown = useReportCooldown(restAreaId);
 
   // A repeated tap confirms the same report, so it reuses the key and counts as a retry.
   const attempt = useRef<{ reportedAt: string; idempotencyKey: string } | null>(null);
@@ -41,5 +41,5 @@ export function useStatusConfirmation(restAreaId: string, supportingReport: Stat
     if (value !== null) requireMember(() => mutate(value));
   }
 
-  return { cooldown, isConfirming: isPending, confirmStatus };
+  return { remainingCooldown, isConfirming: isPending, confirmStatus };
 }

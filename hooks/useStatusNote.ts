@@ -11,7 +11,7 @@ import { useNowSelector } from './useClock';
 import { useIsPostShown } from './usePost';
 
 /** A note that disagrees with the status is out of date, unless its report is the newest one. */
-function explainsStatus(post: Post, { status, lastReportAt }: RestArea): boolean {
+function isStatusExplanation(post: Post, { status, lastReportAt }: RestArea): boolean {
   const value = getReportValue(post);
   if (value === null || post.state !== 'visible' || post.text === '') return false;
   return getSupportedStatus(value) === status || post.createdAt === lastReportAt;
@@ -23,7 +23,7 @@ export function useStatusNote(restArea: RestArea): Post | undefined {
   const isPostShown = useIsPostShown();
   const post = useStore(postStore, (state) =>
     getPosts(state, state.rooms[restArea.id]?.postIds ?? []).findLast(
-      (candidate) => explainsStatus(candidate, restArea) && isPostShown(candidate),
+      (candidate) => isStatusExplanation(candidate, restArea) && isPostShown(candidate),
     ),
   );
   const isCurrent = useNowSelector(

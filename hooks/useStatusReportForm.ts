@@ -18,14 +18,14 @@ interface StatusReportForm {
   content: DraftContent;
   noteError: string | undefined;
   submitError: string | null;
-  /** Says before anything is typed that a report would be refused, and for how long. */
+  /** The remaining rate-limit wait, shown before the first submission. */
   cooldownMessage: string | null;
-  /** True after a failure that sending the same draft again can overcome. */
+  /** True after a failure in which the server did not answer. */
   canRetry: boolean;
   isSubmitting: boolean;
   uploadProgress: number | null;
   updateContent: (changes: Partial<DraftContent>) => void;
-  submit: () => void;
+  submitReport: () => void;
 }
 
 export function useStatusReportForm(userId: string, restAreaId: string): StatusReportForm {
@@ -36,7 +36,7 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
   const { content, updateDraft, getDraft, clearSentDraft } = useDraft(userId, draftKey);
   const { uploadProgress, sendWithPhoto } = usePhotoUpload();
   const { postStatus, getRefusalMessage } = usePostStatus(restAreaId);
-  const cooldown = useReportCooldown(restAreaId);
+  const remainingCooldown = useReportCooldown(restAreaId);
   const [submitError, setSubmitError] = useState<string | null>(null);
 
   // The note and photo of an old draft are kept, but its status no longer describes the car park.
@@ -56,7 +56,7 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
     onError: (failure) => setSubmitError(getRefusalMessage(failure)),
   });
 
-  function submit(): void {
+  function submitReport(): void {
     const draft = getDraft();
     if (!draft?.reportValue) {
       setSubmitError(t('statusReport.choiceRequired'));
@@ -72,7 +72,8 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
     content,
     noteError: getTextError(content.text, TEXT_LIMITS.statusNote, t),
     submitError,
-    cooldownMessage: cooldown !== null && isIdle ? t('statusReport.rateLimited', { wait: cooldown }) : null,
+    cooldownMessage:
+      remainingCooldown !== null && isIdle ? t('statusReport.rateLimited', { wait: remainingCooldown }) : null,
     canRetry: submitError !== null && error instanceof NetworkError,
     isSubmitting: isPending,
     uploadProgress,
@@ -80,6 +81,6 @@ export function useStatusReportForm(userId: string, restAreaId: string): StatusR
       setSubmitError(null);
       updateDraft(changes);
     },
-    submit,
+    submitReport,
   };
 }

@@ -20,8 +20,8 @@ interface ClosurePattern {
 
 /** Rounds "HH:mm" to 5 minutes, since a median of a few reports is no more exact than that. */
 export function roundTime(time: string): string {
-  const clock = dayjs.utc(`1970-01-01T${time}`);
-  return clock.minute(Math.round(clock.minute() / TIME_STEP_MINUTES) * TIME_STEP_MINUTES).format('HH:mm');
+  const parsedTime = dayjs.utc(`1970-01-01T${time}`);
+  return parsedTime.minute(Math.round(parsedTime.minute() / TIME_STEP_MINUTES) * TIME_STEP_MINUTES).format('HH:mm');
 }
 
 function getClosureDate(timeMs: number): CalendarDate {

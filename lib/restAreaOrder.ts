@@ -11,15 +11,17 @@ interface Sortable extends Coordinates {
 }
 
 export function sortByFeaturedOrder<Item extends Sortable>(restAreas: Item[]): Item[] {
-  return [...restAreas].sort((a, b) => a.sortOrder - b.sortOrder || a.id.localeCompare(b.id));
+  return [...restAreas].sort(
+    (first, second) => first.sortOrder - second.sortOrder || first.id.localeCompare(second.id),
+  );
 }
 
 /** Japanese names sort by their kana reading, because kanji have no alphabetical order. */
 export function sortByName<Item extends Sortable>(restAreas: Item[], language: string): Item[] {
   const field = language === 'ja' ? 'nameKana' : 'name';
-  return [...restAreas].sort((a, b) => a[field].localeCompare(b[field], language));
+  return [...restAreas].sort((first, second) => first[field].localeCompare(second[field], language));
 }
 
 export function sortByDistance<Item extends Coordinates>(restAreas: Item[], origin: Coordinates): Item[] {
-  return [...restAreas].sort((a, b) => getDistanceKm(origin, a) - getDistanceKm(origin, b));
+  return [...restAreas].sort((first, second) => getDistanceKm(origin, first) - getDistanceKm(origin, second));
 }

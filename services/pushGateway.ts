@@ -6,7 +6,7 @@ import type { PermissionState, PushAlert, PushGateway, Unsubscribe } from './typ
 /** Equals `defaultChannel` in app.json. */
 const ANDROID_CHANNEL_ID = 'alerts';
 
-function toPermissionState({
+function getPermissionState({
   status,
   granted,
   canAskAgain,
@@ -57,11 +57,11 @@ function subscribeToAlerts(handler: (alert: PushAlert) => void): Unsubscribe {
 /** Sets no notification handler, so the system shows nothing in the foreground, where the app shows the alert. */
 export const devicePushGateway: PushGateway = {
   async getPermission() {
-    return toPermissionState(await Notifications.getPermissionsAsync());
+    return getPermissionState(await Notifications.getPermissionsAsync());
   },
   async requestPermission() {
     await createAndroidChannel();
-    return toPermissionState(await Notifications.requestPermissionsAsync());
+    return getPermissionState(await Notifications.requestPermissionsAsync());
   },
   async register() {
     await createAndroidChannel();

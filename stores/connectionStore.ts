@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AppSocket } from '@/api/createSocket';
 import type { Unsubscribe } from '@/services/types';
 
-/** Socket.IO does not retry a handshake that the server refused, as it does while its database is away. */
+/** Socket.IO does not retry a handshake that the server refused, as it does during a database outage. */
 const REFUSED_RETRY_DELAY_MS = 3000;
 
 export interface ConnectionState {
@@ -13,7 +13,7 @@ export interface ConnectionState {
   status: 'connecting' | 'online' | 'offline';
   /** Connects, and stays connected until the returned function is called. */
   start(): Unsubscribe;
-  /** Replaces the connection at once, for a changed token or a link that has died silently. */
+  /** Replaces the connection at once, for a changed token or a half-open connection. */
   reconnect(): void;
 }
 
@@ -44,7 +44,7 @@ export function createConnectionStore(socket: AppSocket, onSessionRejected: () =
     }
 
     function handleDisconnect(reason: string): void {
-      // The server disconnects a revoked session; the next handshake tells whether this one is.
+      // The server disconnects a revoked session; the next handshake shows whether this session is revoked.
       if (reason === 'io server disconnect') reconnect();
       else if (reason !== 'io client disconnect') set({ status: 'offline' });
     }
@@ -59,7 +59,7 @@ export function createConnectionStore(socket: AppSocket, onSessionRejected: () =
 
       start() {
         socket.connect();
-        // The socket tells whether the server is reachable, so NetInfo's own probe of a third-party URL is off.
+        // The socket detects whether the server is reachable, so NetInfo's own probe of a third-party URL is off.
         NetInfo.configure({ reachabilityShouldRun: () => false });
         let previousNetworkType: string | undefined;
         const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
@@ -69,7 +69,7 @@ export function createConnectionStore(socket: AppSocket, onSessionRejected: () =
           if (isConnected === false) set({ status: 'offline' });
           if (get().status === 'offline' || hasSwitchedNetwork) reconnect();
         });
-        // A suspended app's socket can be dead without having been closed.
+        // A suspended app's socket can be half-open.
         let previousAppState = AppState.currentState;
         const appStateSubscription = AppState.addEventListener('change', (appState) => {
           if (previousAppState === 'background' && appState !== 'background') reconnect();

@@ -57,9 +57,9 @@ export function getLikeState({ pendingLikes }: PostData, post: Post): LikeState 
 }
 
 /** Broadcasts lack `isLiked`, so it is carried over from the other copy. */
-function selectNewerCopy(incoming: Post, held: Post | undefined): Post {
-  if (!held) return incoming;
-  const [newer, older] = held.updatedAt > incoming.updatedAt ? [held, incoming] : [incoming, held];
+function selectNewerCopy(incoming: Post, stored: Post | undefined): Post {
+  if (!stored) return incoming;
+  const [newer, older] = stored.updatedAt > incoming.updatedAt ? [stored, incoming] : [incoming, stored];
   return newer.isLiked === undefined && older.isLiked !== undefined ? { ...newer, isLiked: older.isLiked } : newer;
 }
 

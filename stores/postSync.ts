@@ -42,7 +42,7 @@ export interface PostSync {
   loadOlderPosts(restAreaId: string): Promise<void>;
   /** Stores the post that `request` resolves to, unless `clearPosts` was called meanwhile. */
   storeResponse(request: Promise<{ data: Post }>): Promise<Post>;
-  /** Forgets every post, and discards the responses that are in flight. */
+  /** Removes every post, and discards the responses that are in flight. */
   clearPosts(): void;
 }
 
@@ -143,7 +143,7 @@ export function createPostSync(options: PostSyncOptions): PostSync {
     });
   }
 
-  /** Never rejects, so that one room's failure does not hold up the others. */
+  /** Never rejects, so that one room's failure does not stop the others. */
   async function attemptSync(restAreaId: string): Promise<void> {
     const task = syncRoom(restAreaId);
     runInBackground(task);

@@ -52,7 +52,7 @@ export function createPushStore(api: AiteruApi, pushGateway: PushGateway, sessio
       hasRegistrationFailed: false,
 
       syncPushToken() {
-        // Syncs run in sequence, so that a slow removal cannot overtake a later registration.
+        // Syncs run in sequence, so that a slow removal cannot finish after a later registration.
         lastSync = lastSync.then(runSync, runSync);
         return lastSync;
       },

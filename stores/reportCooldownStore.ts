@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 export interface ReportCooldownState {
-  /** When the member can next report, by rest area id. It only words the screen: the server enforces the limit. */
+  /** When the member can next report, by rest area id. It is for display only: the server enforces the limit. */
   endsAtMsByRestAreaId: Record<string, number>;
   setCooldown(restAreaId: string, endsAtMs: number): void;
 }

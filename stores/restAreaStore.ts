@@ -20,9 +20,9 @@ export interface RestAreaState {
 export type RestAreaStore = PersistedStore<RestAreaState>;
 
 /** A response can arrive after an event that was derived later. */
-function selectNewerCopy(incoming: RestArea, heldRestAreas: RestArea[] | null): RestArea {
-  const held = heldRestAreas?.find(({ id }) => id === incoming.id);
-  return held && held.derivedAt > incoming.derivedAt ? held : incoming;
+function selectNewerCopy(incoming: RestArea, storedRestAreas: RestArea[] | null): RestArea {
+  const stored = storedRestAreas?.find(({ id }) => id === incoming.id);
+  return stored && stored.derivedAt > incoming.derivedAt ? stored : incoming;
 }
 
 export function createRestAreaStore(api: AiteruApi, getNowMs: () => number): RestAreaStore {
@@ -39,10 +39,10 @@ export function createRestAreaStore(api: AiteruApi, getNowMs: () => number): Res
         async loadRestAreas() {
           try {
             const { data } = await api.listRestAreas();
-            const heldRestAreas = earlyUpdates ? [...earlyUpdates.values()] : get().restAreas;
+            const storedRestAreas = earlyUpdates ? [...earlyUpdates.values()] : get().restAreas;
             earlyUpdates = null;
             const restAreas = data.restAreas
-              .map((restArea) => selectNewerCopy(restArea, heldRestAreas))
+              .map((restArea) => selectNewerCopy(restArea, storedRestAreas))
               .filter(({ active }) => active);
             set({ restAreas, updatedAtMs: getNowMs(), loadError: null });
           } catch (loadError) {

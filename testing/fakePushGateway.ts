@@ -1,6 +1,6 @@
 import type { PermissionState, PushAlert } from '@/services/types';
 
-/** A gateway whose prompt is answered with `promptAnswer`. `deliverAlert` plays the platform. */
+/** A gateway whose prompt is answered with `promptAnswer`. `deliverAlert` simulates an incoming notification. */
 export function createFakePushGateway(permission: PermissionState, promptAnswer: PermissionState = 'granted') {
   const handlers = new Set<(alert: PushAlert) => void>();
   const getPermission = jest.fn(async () => permission);

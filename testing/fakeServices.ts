@@ -1,4 +1,5 @@
 import type { AppServices } from '@/services/types';
+import { unavailableBannerAds, unavailableBilling, unavailableRewardAds } from '@/services/unavailableVendors';
 
 /** Inert services for component and store tests. A test overrides the ones that it is about. */
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
@@ -17,13 +18,9 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
       register: async () => 'push-token',
       onReceive: () => () => {},
     },
-    billing: {
-      getOffer: async () => null,
-      purchase: async () => ({ type: 'unavailable' }),
-      restore: async () => ({ type: 'unavailable' }),
-    },
-    rewardAds: { isAvailable: false, load: async () => false, show: async () => ({ type: 'failed' }) },
-    bannerAds: { Banner: () => null },
+    billing: unavailableBilling,
+    rewardAds: unavailableRewardAds,
+    bannerAds: unavailableBannerAds,
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     TimePicker: () => null,
     systemSettings: { open: jest.fn(async () => {}) },

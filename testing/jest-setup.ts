@@ -13,12 +13,7 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
-// expo-router/testing-library replaces reanimated with this module, so the hook that it lacks is added here.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
-jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 
 // FlashList 2.0.2's own jestSetup.js replaces FlashList with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -7,6 +7,14 @@ export async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
+/** Every press arrives before the next render, as on a busy phone. */
+export async function pressButtonRepeatedly(name: string | RegExp, pressCount: number) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    for (let index = 0; index < pressCount; index++) fireEvent.press(button);
+  });
+}
+
 export async function pressRadio(name: string | RegExp) {
   const radio = await screen.findByRole('radio', { name });
   await act(async () => fireEvent.press(radio));

@@ -48,7 +48,7 @@ it('reports the server’s time', async () => {
   expect(onServerTime).toHaveBeenCalledWith(Date.parse('2027-01-09T11:30:00Z'));
 });
 
-it('rejects with the server’s error, and keeps the session, while the database is away', async () => {
+it('rejects with the server’s error, and keeps the session, during a database outage', async () => {
   const body = { code: 'SERVICE_UNAVAILABLE', message: 'the database is unreachable' };
   const { api, onSessionRejected } = await startApi(respondWith(503, body));
 

@@ -53,7 +53,7 @@ export function RestAreaForm({ isNew, defaultValues }: RestAreaFormProps): React
   const saveRestArea = useSaveRestArea(isNew);
   const form = useForm<RestAreaValues>({ resolver: yupResolver(createRestAreaSchema(t)), defaultValues });
   const submission = useFormSubmission(form, {
-    save: (values) => saveRestArea(parseValues(values)),
+    sendValues: (values) => saveRestArea(parseValues(values)),
     getErrorField,
     onSaved() {
       showToast({ type: 'success', message: t('admin.editor.saved') });

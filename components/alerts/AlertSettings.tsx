@@ -25,11 +25,11 @@ export function AlertSettings(): ReactElement {
   const list = useRestAreas();
 
   function handleRetry(): void {
-    follows.retry();
-    prefs.retry();
+    follows.retryLoad();
+    prefs.retryLoad();
   }
 
-  if (list.status === 'error') return <ErrorState error={list.error} onRetryPress={list.retry} />;
+  if (list.status === 'error') return <ErrorState error={list.error} onRetryPress={list.retryLoad} />;
   if (!follows.data || !prefs.data || list.status === 'loading') {
     const error = follows.error ?? prefs.error;
     return error ? <ErrorState error={error} onRetryPress={handleRetry} /> : <AlertSettingsSkeleton />;
@@ -44,7 +44,7 @@ export function AlertSettings(): ReactElement {
         <SwitchRow
           label={t('alerts.enabled')}
           value={enabled}
-          onValueChange={(isOn) => prefs.update({ enabled: isOn })}
+          onValueChange={(isOn) => prefs.submitChange({ enabled: isOn })}
         />
       </Card>
       {follows.data.map((follow) => {
@@ -56,7 +56,7 @@ export function AlertSettings(): ReactElement {
               restArea={restArea}
               follow={follow}
               disabled={!enabled}
-              onChange={(toggles) => follows.update({ restAreaId: restArea.id, toggles })}
+              onChange={(toggles) => follows.submitChange({ restAreaId: restArea.id, toggles })}
             />
           )
         );
@@ -71,7 +71,7 @@ export function AlertSettings(): ReactElement {
           />
         </Card>
       )}
-      <QuietHoursCard prefs={prefs.data} onChange={prefs.update} />
+      <QuietHoursCard prefs={prefs.data} onChange={prefs.submitChange} />
       <Text size="caption" tone="textSecondary" align="center">
         {t('alerts.limit')}
       </Text>

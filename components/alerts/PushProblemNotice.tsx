@@ -23,7 +23,7 @@ export function PushProblemNotice({ hasFollows }: PushProblemNoticeProps): React
     <Notice
       icon="notifications-off"
       message={t(`alerts.problems.${problem.type}`)}
-      action={{ label: t(ACTION_LABEL_KEYS[problem.type]), onPress: problem.resolve }}
+      action={{ label: t(ACTION_LABEL_KEYS[problem.type]), onPress: problem.resolveProblem }}
     />
   );
 }

@@ -27,7 +27,7 @@ export function ChatRoom({ restAreaId, restAreaName, listRef }: ChatRoomProps): 
   if (room.status === 'error') {
     return (
       <ScrollContent hasBottomBar>
-        <ErrorState error={room.error} onRetryPress={room.retry} />
+        <ErrorState error={room.error} onRetryPress={room.retryLoad} />
       </ScrollContent>
     );
   }
@@ -36,7 +36,7 @@ export function ChatRoom({ restAreaId, restAreaName, listRef }: ChatRoomProps): 
       {room.hasSyncFailed && (
         <Notice
           message={t('chat.syncFailed')}
-          action={{ label: t('common.retry'), onPress: room.retry }}
+          action={{ label: t('common.retry'), onPress: room.retryLoad }}
           style={styles.notice}
         />
       )}

@@ -43,7 +43,7 @@ export function MemberComposer({
   const canSend = composer.canSend && !isRestricted;
 
   function handleSend(): void {
-    void composer.send();
+    void composer.sendDraft();
   }
 
   return (

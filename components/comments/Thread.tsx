@@ -39,7 +39,7 @@ export function Thread({ post }: ThreadProps): ReactElement {
 
   function renderPlaceholder(): ReactElement | null {
     if (thread.isLoading) return <MessageSkeletons rowCount={2} />;
-    if (thread.error) return <ErrorState error={thread.error} onRetryPress={thread.retry} />;
+    if (thread.error) return <ErrorState error={thread.error} onRetryPress={thread.retryLoad} />;
     if (thread.comments.length > 0 || !isOpen) return null;
     return (
       <EmptyState icon="chatbubble-ellipses" title={t('comments.empty.title')} message={t('comments.empty.message')} />

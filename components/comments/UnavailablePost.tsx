@@ -10,7 +10,7 @@ interface UnavailablePostProps {
   postId: string;
 }
 
-/** Stands in for the thread of a post that is hidden, under review, or by a blocked member. */
+/** Replaces the thread of a post that is hidden, under review, or by a blocked member. */
 export function UnavailablePost({ postId }: UnavailablePostProps): ReactElement {
   const { t } = useTranslation();
   const navigateBack = useNavigateBack();

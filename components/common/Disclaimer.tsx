@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 const OFFICIAL_RESTRICTIONS_URL = 'https://www.shutoko.jp/traffic/control/blockinfo/';
 
 /** The disclaimer is fixed on screen, so it grows less than text that can scroll away. */
-const MAX_TEXT_SCALE = 1.2;
+const MAX_TEXT_FONT_SCALE = 1.2;
 
 /** The whole line is the link, which gives it a full touch target. */
 export function Disclaimer(): ReactElement {
@@ -25,9 +25,15 @@ export function Disclaimer(): ReactElement {
   return (
     <Touchable role="link" onPress={() => openLink(OFFICIAL_RESTRICTIONS_URL)} style={styles.row}>
       <Icon name="information-circle-outline" size={18} color={colors.textSecondary} />
-      <Text size="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
+      <Text size="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE} style={styles.text}>
         {textBefore}
-        <Text size="caption" weight="bold" tone="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.link}>
+        <Text
+          size="caption"
+          weight="bold"
+          tone="accent"
+          maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE}
+          style={styles.link}
+        >
           {linkText}
         </Text>
         {textAfter}

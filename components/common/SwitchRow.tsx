@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const THUMB_SIZE = 26;
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 const TRACK_PADDING = 2;
 
 interface SwitchRowProps {
@@ -33,7 +33,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
+    transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: TRANSITION_MS }) }],
   }));
   return (
     <Touchable
@@ -63,6 +63,6 @@ export function SwitchRow({
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
-  track: { width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING, padding: TRACK_PADDING, borderRadius: radii.pill },
+  track: { width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING, padding: TRACK_PADDING, borderRadius: radii.pill },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill, backgroundColor: brandColors.white },
 });

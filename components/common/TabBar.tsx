@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Four labels share the width of the narrowest phone. */
-const MAX_LABEL_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.15;
 /** iOS has no trait for a tab, and would read it as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -38,7 +38,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 weight={focused ? 'bold' : 'semibold'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               >
                 {options?.title}
               </Text>

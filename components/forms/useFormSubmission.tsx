@@ -16,7 +16,7 @@ export interface FormSubmission {
 }
 
 interface FormSubmissionOptions<Values extends FieldValues, Output> {
-  save: (values: Output) => Promise<unknown>;
+  sendValues: (values: Output) => Promise<unknown>;
   /** May leave the screen without the discard dialog. */
   onSaved: () => void;
   /** Returns the field that a refusal is about, so that its message appears there. */
@@ -26,7 +26,7 @@ interface FormSubmissionOptions<Values extends FieldValues, Output> {
 /** Saves a form that fills a screen, and asks before its unsaved changes are lost by leaving that screen. */
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  { save, onSaved, getErrorField }: FormSubmissionOptions<Values, Output>,
+  { sendValues, onSaved, getErrorField }: FormSubmissionOptions<Values, Output>,
 ): FormSubmission {
   const { t } = useTranslation();
   const { reportUnexpectedError } = useRuntime();
@@ -56,7 +56,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
 
   async function saveValues(values: Output): Promise<void> {
     try {
-      await save(values);
+      await sendValues(values);
     } catch (error) {
       reportUnexpectedError(error);
       form.setError(getErrorField?.(error) ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });

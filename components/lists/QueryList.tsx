@@ -75,14 +75,14 @@ export function QueryList<Item>({
         // New items are added at the top, and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        onEndReached={nextPage?.load}
+        onEndReached={nextPage?.loadItems}
         ListFooterComponent={
           nextPage && (
             <Button
               label={t('common.showMore')}
               variant="plain"
               isLoading={nextPage.isLoading}
-              onPress={nextPage.load}
+              onPress={nextPage.loadItems}
             />
           )
         }

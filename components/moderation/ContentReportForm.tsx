@@ -49,7 +49,7 @@ export function ContentReportForm({ postId, commentId }: ContentReportFormProps)
   });
   const { field: reasonField } = useController({ control: form.control, name: 'reason' });
   const submission = useFormSubmission(form, {
-    save: useReportContent(postId, commentId),
+    sendValues: useReportContent(postId, commentId),
     onSaved() {
       showToast({ type: 'success', message: t('moderation.done') });
       navigateBack();

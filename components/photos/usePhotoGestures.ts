@@ -33,7 +33,7 @@ export function usePhotoGestures({ onPrevious, onNext, onClose }: SwipeHandlers)
   const offsetY = useSharedValue(0);
 
   /** Animates to `targetScale`, with the photo's edges no further in than the screen's. */
-  function settleAtScale(targetScale: number): void {
+  function animateToScale(targetScale: number): void {
     'worklet';
     const maxOffsetX = (width * (targetScale - 1)) / 2;
     const maxOffsetY = (height * (targetScale - 1)) / 2;
@@ -44,7 +44,7 @@ export function usePhotoGestures({ onPrevious, onNext, onClose }: SwipeHandlers)
   }
 
   function toggleZoom(): void {
-    settleAtScale(isZoomed ? 1 : TOGGLED_SCALE);
+    animateToScale(isZoomed ? 1 : TOGGLED_SCALE);
   }
 
   function handleSwipe(translationX: number, translationY: number): void {
@@ -62,7 +62,7 @@ export function usePhotoGestures({ onPrevious, onNext, onClose }: SwipeHandlers)
       offsetY.set(offsetY.get() - (focalY - height / 2 - offsetY.get()) * growth);
       scale.set(nextScale);
     })
-    .onEnd(() => settleAtScale(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
@@ -71,7 +71,7 @@ export function usePhotoGestures({ onPrevious, onNext, onClose }: SwipeHandlers)
     })
     .onEnd(({ translationX, translationY }, isCompleted) => {
       if (isCompleted && scale.get() === 1) scheduleOnRN(handleSwipe, translationX, translationY);
-      settleAtScale(scale.get());
+      animateToScale(scale.get());
     });
   const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(20).runOnJS(true).onStart(toggleZoom);
 

@@ -36,7 +36,7 @@ export function EditPostSheet({ post, userId }: EditPostSheetProps): ReactElemen
   const text = draft?.text ?? post.text;
   const limits = getTextLimits(post);
   const textError = getTextError(text, limits, t);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     async mutationFn() {
       await editPost(post.id, text);
       if (draft) clearSentDraft(draft.idempotencyKey);
@@ -59,12 +59,12 @@ export function EditPostSheet({ post, userId }: EditPostSheetProps): ReactElemen
           {t('posts.editStatusHint')}
         </Text>
       )}
-      {saving.isError && <Notice tone="danger" message={getErrorMessage(saving.error)} />}
+      {saveMutation.isError && <Notice tone="danger" message={getErrorMessage(saveMutation.error)} />}
       <Button
         label={t('common.save')}
-        isLoading={saving.isPending}
+        isLoading={saveMutation.isPending}
         disabled={isOffline || textError !== undefined || text === post.text}
-        onPress={() => saving.mutate(undefined, { onSuccess: closeOverlay })}
+        onPress={() => saveMutation.mutate(undefined, { onSuccess: closeOverlay })}
       />
     </Sheet>
   );

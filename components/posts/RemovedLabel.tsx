@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Stands in for the content of a deleted post or comment. */
+/** Replaces the content of a deleted post or comment. */
 export function RemovedLabel(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();

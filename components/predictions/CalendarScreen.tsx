@@ -30,7 +30,7 @@ export function CalendarScreen({ restArea }: CalendarScreenProps): ReactElement 
             <ChartSkeleton height={3 * WEEK_HEIGHT} />
           </>
         )}
-        {state.status === 'error' && <ErrorState error={state.error} onRetryPress={state.retry} />}
+        {state.status === 'error' && <ErrorState error={state.error} onRetryPress={state.retryLoad} />}
         {state.status === 'ready' && <ForecastCalendar forecast={state.forecast} />}
       </ScrollContent>
     </Screen>

@@ -17,7 +17,7 @@ interface ClosureNoteProps {
   date: CalendarDate;
 }
 
-/** Renders nothing unless the weekday of `history` bears on `date`. */
+/** Renders nothing unless the weekday of `history` applies to `date`. */
 export function ClosureNote({ history, date }: ClosureNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -10,7 +10,7 @@ import { HOURS_PER_DAY, parseLevel } from '@/lib/predictions';
 const AXIS_HOURS = [0, 6, 12, 18, 23];
 const LABEL_WIDTH = 48;
 const LABEL_HEIGHT = 20;
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 /** The share of the chart's height, by level. */
 const BAR_HEIGHT_RATIOS = [0.25, 0.5, 0.75, 1] as const;
@@ -36,7 +36,7 @@ export function HourlyBars({ hourly, height, currentHour, selectedHour }: Hourly
         weight={isEmphasized ? 'bold' : 'regular'}
         tone={isEmphasized ? 'text' : 'textSecondary'}
         align="center"
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={[styles.label, { left: `${((hour + 0.5) / HOURS_PER_DAY) * 100}%` }]}
       >
         {label}

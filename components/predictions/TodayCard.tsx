@@ -35,7 +35,7 @@ export function TodayCard({ restArea }: TodayCardProps): ReactElement {
   }
   if (state.status === 'loading') return <ChartSkeleton height={2 * BAR_HEIGHT} />;
   if (state.status === 'error') {
-    const action = { label: t('common.retry'), onPress: state.retry };
+    const action = { label: t('common.retry'), onPress: state.retryLoad };
     return <Notice tone="neutral" icon="stats-chart" message={t('predictions.loadFailed')} action={action} />;
   }
 

@@ -9,7 +9,7 @@ import { useBlockedUsers } from '@/hooks/useProfileLists';
 
 export function BlockedUserList(): ReactElement {
   const { t } = useTranslation();
-  const unblocking = useMutation({ mutationFn: useBlockActions().unblockUser });
+  const unblockMutation = useMutation({ mutationFn: useBlockActions().unblockUser });
   return (
     <QueryList
       query={useBlockedUsers()}
@@ -20,8 +20,8 @@ export function BlockedUserList(): ReactElement {
           action={{
             label: t('profile.blockedUsers.unblock'),
             accessibilityLabel: t('profile.blockedUsers.unblockUser', { nickname: user.nickname }),
-            isLoading: unblocking.isPending && unblocking.variables === user.id,
-            onPress: () => unblocking.mutate(user.id),
+            isLoading: unblockMutation.isPending && unblockMutation.variables === user.id,
+            onPress: () => unblockMutation.mutate(user.id),
           }}
         />
       )}

@@ -11,7 +11,7 @@ import { usePostList } from '@/hooks/useProfileLists';
 
 export function HiddenPostList(): ReactElement {
   const { t } = useTranslation();
-  const unhiding = useMutation({ mutationFn: usePostActions().unhidePost });
+  const unhideMutation = useMutation({ mutationFn: usePostActions().unhidePost });
   return (
     <QueryList
       query={usePostList('listHiddenPosts')}
@@ -26,8 +26,8 @@ export function HiddenPostList(): ReactElement {
               icon="eye-outline"
               variant="secondary"
               size="compact"
-              isLoading={unhiding.isPending && unhiding.variables === post.id}
-              onPress={() => unhiding.mutate(post.id)}
+              isLoading={unhideMutation.isPending && unhideMutation.variables === post.id}
+              onPress={() => unhideMutation.mutate(post.id)}
             />
           }
         />

@@ -41,7 +41,7 @@ export function ProfileForm({ user, submitLabel, onSaved }: ProfileFormProps): R
   });
   const { control, setValue } = form;
   const [nickname, avatarUrl, photoUri] = useWatch({ control, name: ['nickname', 'avatarUrl', 'photoUri'] });
-  const submission = useFormSubmission(form, { save: saveProfile, onSaved });
+  const submission = useFormSubmission(form, { sendValues: saveProfile, onSaved });
 
   function handleRemovePhoto(): void {
     setValue('photoUri', null, { shouldDirty: true });

@@ -16,7 +16,7 @@ const DESTINATIONS = [
 ] as const;
 
 /** Three buttons share the width of the narrowest phone. */
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface RestAreaActionsProps {
   restAreaId: string;
@@ -36,7 +36,7 @@ export function RestAreaActions({ restAreaId, onReportPress }: RestAreaActionsPr
           style={styles.destination}
         >
           <Icon name={icon} />
-          <Text size="caption" weight="bold" tone="accent" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <Text size="caption" weight="bold" tone="accent" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {t(`restAreas.${name}`)}
           </Text>
         </Touchable>

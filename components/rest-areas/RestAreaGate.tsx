@@ -29,7 +29,11 @@ export function RestAreaGate({ screen: RestAreaScreen }: RestAreaGateProps): Rea
   return (
     <Screen header={<Header title={t('common.appName')} hasBackButton />}>
       <ScrollContent>
-        {state.status === 'error' ? <ErrorState error={state.error} onRetryPress={state.retry} /> : <SkeletonList />}
+        {state.status === 'error' ? (
+          <ErrorState error={state.error} onRetryPress={state.retryLoad} />
+        ) : (
+          <SkeletonList />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -28,13 +28,13 @@ export function RestAreaList({ order }: RestAreaListProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const state = useRestAreas();
-  const { isRefreshing, refresh } = useRefreshRestAreas();
+  const { isRefreshing, refreshRestAreas } = useRefreshRestAreas();
 
   if (state.status !== 'ready') {
     return (
       <ScrollContent hasBottomBar>
         {state.status === 'error' ? (
-          <ErrorState error={state.error} onRetryPress={state.retry} />
+          <ErrorState error={state.error} onRetryPress={state.retryLoad} />
         ) : (
           <SkeletonList rowCount={SKELETON_ROW_COUNT} imageSize={THUMBNAIL_SIZE} />
         )}
@@ -51,14 +51,16 @@ export function RestAreaList({ order }: RestAreaListProps): ReactElement {
       )}
       // A new sort order must show its first row, not follow the row that was on top.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.accent} />}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshRestAreas} tintColor={colors.accent} />
+      }
       ListHeaderComponent={<LocationNotice order={order} />}
       ListEmptyComponent={
         <EmptyState
           icon="map"
           title={t('restAreas.empty.title')}
           message={t('restAreas.empty.message')}
-          action={{ label: t('restAreas.empty.action'), onPress: refresh }}
+          action={{ label: t('restAreas.empty.action'), onPress: refreshRestAreas }}
         />
       }
       contentContainerStyle={styles.content}

@@ -32,7 +32,7 @@ export function RestAreaScreen({ restArea }: RestAreaScreenProps): ReactElement 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { name, route } = useRestAreaLabels(restArea);
-  const { isRefreshing, refresh } = useRefreshRestAreas();
+  const { isRefreshing, refreshRestAreas } = useRefreshRestAreas();
   const requireMember = useRequireMember();
   const openLink = useOpenLink();
   const { id, nameJa, officialUrl } = restArea;
@@ -49,7 +49,9 @@ export function RestAreaScreen({ restArea }: RestAreaScreenProps): ReactElement 
     >
       <ScrollContent
         hasBottomBar
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.accent} />}
+        refreshControl={
+          <RefreshControl refreshing={isRefreshing} onRefresh={refreshRestAreas} tintColor={colors.accent} />
+        }
       >
         <StatusCard restArea={restArea} onReportPress={handleReport} />
         <PhotoStrip restArea={restArea} />

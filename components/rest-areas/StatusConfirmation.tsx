@@ -28,10 +28,11 @@ export function StatusConfirmation({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isRestricted = useIsRestricted();
-  const { cooldown, isConfirming, confirmStatus } = useStatusConfirmation(restAreaId, supportingReport);
+  const { remainingCooldown, isConfirming, confirmStatus } = useStatusConfirmation(restAreaId, supportingReport);
 
   if (isRestricted) return <RestrictionNotice />;
-  if (cooldown !== null) return <IconLine icon="heart">{t('restAreas.confirm.cooldown', { wait: cooldown })}</IconLine>;
+  if (remainingCooldown !== null)
+    return <IconLine icon="heart">{t('restAreas.confirm.cooldown', { wait: remainingCooldown })}</IconLine>;
   return (
     <View style={styles.row}>
       <Text weight="semibold">{t(`restAreas.confirm.question.${status}`)}</Text>

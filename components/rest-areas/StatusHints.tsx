@@ -13,7 +13,7 @@ interface StatusHintsProps {
   restArea: RestArea;
 }
 
-/** What still helps when there is no current status: the last report and this hour's estimate. */
+/** Shown when there is no current status: the last report and this hour's estimate. */
 export function StatusHints({ restArea: { id, lastReport } }: StatusHintsProps): ReactElement {
   const { t } = useTranslation();
   const level = useCurrentHourLevel(id);

@@ -27,7 +27,7 @@ interface ReportChoicesProps {
 
 export function ReportChoices({ isClosed, selectedValue, onValuePress }: ReportChoicesProps): ReactElement {
   const { t } = useTranslation();
-  // The layout is fixed when the form opens, so that a live status change moves nothing under a finger.
+  // The layout is fixed when the form opens, so that a live status change moves no option during a tap.
   const [wasClosed] = useState(isClosed);
   return (
     <View role="radiogroup" style={styles.sections}>

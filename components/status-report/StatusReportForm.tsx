@@ -82,13 +82,13 @@ export function StatusReportForm({ userId, restArea }: StatusReportFormProps): R
         <RestrictionNotice />
         {form.cooldownMessage !== null && <Notice icon="time" message={form.cooldownMessage} />}
         {form.submitError !== null && !isRestricted && <Notice tone="danger" message={form.submitError} />}
-        {/* The footer rides on the keyboard, and with the disclaimer it would cover the note on a small phone. */}
+        {/* The footer stays above the keyboard, and with the disclaimer it would cover the note on a small phone. */}
         {!isKeyboardVisible && <Disclaimer />}
         <Button
           label={t(form.canRetry ? 'common.retry' : 'statusReport.submit')}
           isLoading={form.isSubmitting}
           disabled={isOffline || isRestricted}
-          onPress={form.submit}
+          onPress={form.submitReport}
         />
       </Footer>
     </>

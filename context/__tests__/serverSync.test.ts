@@ -7,7 +7,7 @@ import { startServerSync } from '../serverSync';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function connect(runtime) {
+async function startConnectedSync(runtime) {
   const { receiveEvent } = stubSocket(runtime);
   startServerSync(runtime);
   await receiveEvent('sync:required');
@@ -15,7 +15,7 @@ async function connect(runtime) {
 
 it('loads the list again after a request that failed while the socket stayed connected', async () => {
   const runtime = createTestRuntime({ restAreas: [createRestArea({ status: 'open' })] });
-  await connect(runtime);
+  await startConnectedSync(runtime);
   stubApi(runtime, 'listRestAreas', { restAreas: [createRestArea({ status: 'closed' })] });
 
   await jest.advanceTimersByTimeAsync(4000);
@@ -26,7 +26,7 @@ it('loads the list again after a request that failed while the socket stayed con
 it('does not repeat a sync that succeeded', async () => {
   const runtime = createTestRuntime();
   const listRestAreas = stubApi(runtime, 'listRestAreas', { restAreas: [] });
-  await connect(runtime);
+  await startConnectedSync(runtime);
 
   await jest.advanceTimersByTimeAsync(120_000);
 
@@ -35,7 +35,7 @@ it('does not repeat a sync that succeeded', async () => {
 
 it('stops retrying once the socket has disconnected', async () => {
   const runtime = createTestRuntime();
-  await connect(runtime);
+  await startConnectedSync(runtime);
   runtime.socket.connected = false;
 
   await jest.advanceTimersByTimeAsync(120_000);

@@ -38,7 +38,7 @@ function presentPermissionPrompt(): Promise<PermissionState> {
   ));
 }
 
-// The dev server forgets its pushes when it restarts, so an id alone may repeat.
+// The dev server loses its pushes when it restarts, so an id alone may repeat.
 function getPushKey({ id, sentAt }: RecordedPush): string {
   return `${id}@${sentAt}`;
 }

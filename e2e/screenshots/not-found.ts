@@ -1,11 +1,11 @@
-import { defineScene } from '../support/scenes';
+import { defineScene, WITHOUT_SAMPLE_DATA } from '../support/scenes';
 
 defineScene(
   'not-found',
-  async ({ openPhone, capture, t }) => {
+  async ({ openPhone, captureScreen, t }) => {
     const { page } = await openPhone({ path: '/unknown' });
     await page.getByRole('button', { name: t('common.back') }).waitFor();
-    await capture(page);
+    await captureScreen(page);
   },
-  { hasSampleData: false },
+  WITHOUT_SAMPLE_DATA,
 );

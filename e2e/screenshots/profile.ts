@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect } from '../support/fixtures';
 import { reportPostAs } from '../support/moderation';
-import { defineScene } from '../support/scenes';
+import { defineScene, WITHOUT_SAMPLE_DATA } from '../support/scenes';
 
-const NO_SAMPLE_DATA = { hasSampleData: false };
 const LONGEST_NICKNAME = '湾岸線を毎晩走っている長距離ドライバー🚚';
 
 function pressButton(page: Page, name: string) {
@@ -13,27 +12,27 @@ function pressButton(page: Page, name: string) {
 
 defineScene(
   'profile',
-  async ({ server, openPhone, t, capture }) => {
+  async ({ server, openPhone, t, captureScreen }) => {
     const guest = await openPhone({ path: '/profile' });
     await expect(guest.page.getByText(t('profile.guest.heading'))).toBeVisible();
-    await capture(guest.page, 'guest');
+    await captureScreen(guest.page, 'guest');
     await pressButton(guest.page, t('profile.language.title'));
-    await capture(guest.page, 'language');
+    await captureScreen(guest.page, 'language');
 
     const [member, admin] = [await server.signIn('Mio'), await server.signIn('admin')];
     await member.createChatPost('daikoku', { text: 'Just arrived' });
     const adminPhone = await openPhone({ member: admin, path: '/profile' });
     await expect(adminPhone.page.getByRole('button', { name: `${t('admin.queue.title')} 0` })).toBeVisible();
-    await capture(adminPhone.page, 'admin');
+    await captureScreen(adminPhone.page, 'admin');
 
     const { page, goOffline } = await openPhone({ member, path: '/profile' });
     await expect(page.getByRole('button', { name: `${t('profile.myPosts.title')} 1` })).toBeVisible();
-    await capture(page);
+    await captureScreen(page);
     await pressButton(page, t('profile.signOut.label'));
-    await capture(page, 'sign-out');
+    await captureScreen(page, 'sign-out');
     await pressButton(page, t('common.cancel'));
     await pressButton(page, t('profile.deleteAccount.label'));
-    await capture(page, 'delete-account');
+    await captureScreen(page, 'delete-account');
 
     await member.api.updateMe({ body: { nickname: LONGEST_NICKNAME, avatarUrl: await member.uploadPhoto() } });
     await admin.api.restrictUser({ path: { id: member.user.id }, body: { durationDays: 7 } });
@@ -41,46 +40,46 @@ defineScene(
     await expect(page.getByText(LONGEST_NICKNAME)).toBeVisible();
     await page.waitForLoadState('networkidle');
     await goOffline();
-    await capture(page, 'restricted-offline');
+    await captureScreen(page, 'restricted-offline');
   },
-  NO_SAMPLE_DATA,
+  WITHOUT_SAMPLE_DATA,
 );
 
 defineScene(
   'edit-profile',
-  async ({ server, openPhone, t, capture }) => {
+  async ({ server, openPhone, t, captureScreen }) => {
     const { page, pickPhoto } = await openPhone({ member: await server.signIn('Mio'), path: '/profile/edit' });
     const nicknameField = page.getByLabel(t('profile.form.nickname'));
     await expect(nicknameField).toBeVisible();
-    await capture(page);
+    await captureScreen(page);
 
     await pressButton(page, t('photos.add'));
     await pickPhoto(page.getByRole('button', { name: t('photos.library') }));
     await expect(page.getByText(t('profile.form.changePhoto'))).toBeVisible();
     await nicknameField.fill('M');
     await pressButton(page, t('common.save'));
-    await capture(page, 'invalid');
+    await captureScreen(page, 'invalid');
 
     await page.route('**/media', (route) => route.abort());
     await nicknameField.fill('Mio');
     await pressButton(page, t('common.save'));
     await expect(page.getByText(t('errors.network'))).toBeVisible();
-    await capture(page, 'failed');
+    await captureScreen(page, 'failed');
     await pressButton(page, t('common.back'));
-    await capture(page, 'discard');
+    await captureScreen(page, 'discard');
   },
-  NO_SAMPLE_DATA,
+  WITHOUT_SAMPLE_DATA,
 );
 
 defineScene(
   'profile-lists',
-  async ({ server, openPhone, t, capture }) => {
+  async ({ server, openPhone, t, captureScreen }) => {
     const [member, author] = [await server.signIn('Mio'), await server.signIn('Kenta')];
     const { page } = await openPhone({ member });
     async function captureList(route: string, expectedText: string, state: string) {
       await page.goto(`/profile/${route}`);
       await expect(page.getByText(expectedText).first()).toBeVisible();
-      await capture(page, state);
+      await captureScreen(page, state);
     }
     await captureList('posts', t('profile.myPosts.emptyTitle'), 'posts-empty');
     await captureList('hidden-posts', t('profile.hiddenPosts.emptyTitle'), 'hidden-empty');
@@ -107,20 +106,20 @@ defineScene(
     await member.api.signOut();
     await captureList('posts', t('common.signInRequired'), 'guest');
   },
-  NO_SAMPLE_DATA,
+  WITHOUT_SAMPLE_DATA,
 );
 
 defineScene(
   'legal',
-  async ({ server, openPhone, t, capture }) => {
+  async ({ server, openPhone, t, captureScreen }) => {
     const { page } = await openPhone({ member: await server.signIn('Mio') });
     for (const name of ['rules', 'privacy', 'about'] as const) {
       await page.goto(`/${name}`);
       await expect(page.getByText(t('legal.contact.memberId'))).toBeAttached();
-      await capture(page, name);
+      await captureScreen(page, name);
     }
     await page.getByText(t('legal.about.credits.holidays.source')).scrollIntoViewIfNeeded();
-    await capture(page, 'about-scrolled');
+    await captureScreen(page, 'about-scrolled');
   },
-  NO_SAMPLE_DATA,
+  WITHOUT_SAMPLE_DATA,
 );

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { countUnlockedDays } from '../support/calendar';
+import { countUnlockedDays, CALENDAR_PATH } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
 
-const CALENDAR_PATH = '/rest-areas/daikoku/calendar';
 const TODAY_BUTTON = { name: /^Today, / };
 const UNLOCK_BUTTON = { name: 'Unlock with Premium' };
 
@@ -49,7 +48,7 @@ test('an open calendar locks when the pass runs out, without a connection', asyn
   await expect(page.getByRole('button', UNLOCK_BUTTON)).toBeVisible({ timeout: CLOCK_TIMEOUT_MS });
 });
 
-test('an open calendar moves on to the next day at midnight in Japan', async ({ server, openPhone }) => {
+test('an open calendar advances to the next day at midnight in Japan', async ({ server, openPhone }) => {
   await server.advanceToJapanTime('23:55');
   const { page } = await openPhone({ path: CALENDAR_PATH });
   const todayButton = page.getByRole('button', TODAY_BUTTON);

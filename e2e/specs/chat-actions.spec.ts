@@ -1,14 +1,8 @@
 import type { Route } from '@playwright/test';
 
-import {
-  CHAT_PATH,
-  chooseMenuItem,
-  createNumberedPosts,
-  getMessage,
-  reportUntilUnderReview,
-  sendText,
-} from '../support/chat';
+import { CHAT_PATH, chooseMenuItem, createNumberedPosts, getMessage, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { reportUntilUnderReview } from '../support/moderation';
 
 test('a message and its like reach another phone live', async ({ server, openPhone }) => {
   const sender = await openPhone({ member: await server.signIn('Kenta'), path: CHAT_PATH });
@@ -31,7 +25,17 @@ test('a guest who taps Like signs in and comes back to the liked message', async
   await pressSheetButton('Mio');
 
   await expect(page.getByRole('button', { name: 'Unlike, 1 like' })).toBeVisible();
+});
+
+test('a guest who signs in from the chat can send without a restart', async ({ server, openPhone }) => {
+  await server.signIn('Mio');
+  const { page, pressSheetButton } = await openPhone({ path: CHAT_PATH });
+  await page.getByRole('button', { name: 'Sign in to chat' }).click();
+  await page.getByRole('button', { name: 'Sign in with Google' }).click();
+  await pressSheetButton('Mio');
+
   await sendText(page, 'A few');
+
   await expect(getMessage(page, 'A few')).toBeVisible();
 });
 

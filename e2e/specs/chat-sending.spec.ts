@@ -12,7 +12,7 @@ import {
 import { expect, test as baseTest } from '../support/fixtures';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
-const ACK_TIMEOUT = { timeout: 20_000 };
+const ACK_TIMEOUT_OPTIONS = { timeout: 20_000 };
 
 /** `page` is a member's open chat. */
 const test = baseTest.extend<{ page: Page }>({
@@ -21,45 +21,45 @@ const test = baseTest.extend<{ page: Page }>({
   },
 });
 
-test('three taps on a slow link send one message', async ({ page, server }) => {
-  const link = await interceptSocket(page);
+test('three taps on a slow connection send one message', async ({ page, server }) => {
+  const socketControl = await interceptSocket(page);
   await getMessageInput(page).fill('On my way');
-  link.isDroppingIncoming = true;
+  socketControl.isDroppingIncoming = true;
 
   await getSendButton(page).click({ clickCount: 3 });
 
   await expect.poll(() => listServerPosts(server)).toMatchObject([{ text: 'On my way' }]);
-  expect(link.sentFrames.filter((frame) => frame.includes('message:send'))).toHaveLength(1);
+  expect(socketControl.sentFrames.filter((frame) => frame.includes('message:send'))).toHaveLength(1);
 });
 
-test('a lost acknowledgement is settled by the next sync', async ({ page, server }) => {
-  const link = await interceptSocket(page);
-  link.isDroppingIncoming = true;
+test('a lost acknowledgement is recovered by the next sync', async ({ page, server }) => {
+  const socketControl = await interceptSocket(page);
+  socketControl.isDroppingIncoming = true;
 
   await sendText(page, 'On my way');
 
-  await expect(getMessage(page, 'On my way')).toHaveCount(1, ACK_TIMEOUT);
+  await expect(getMessage(page, 'On my way')).toHaveCount(1, ACK_TIMEOUT_OPTIONS);
   await expect(getMessageInput(page)).toHaveValue('');
   await expect(page.getByText(/^Not sent/)).toHaveCount(0);
   expect(await listServerPosts(server)).toHaveLength(1);
 });
 
 test('a retry after a lost acknowledgement leaves one message', async ({ page, server }) => {
-  const link = await interceptSocket(page);
+  const socketControl = await interceptSocket(page);
   await page.route(/daikoku\/posts/, () => {});
-  link.isDroppingIncoming = true;
+  socketControl.isDroppingIncoming = true;
   await sendText(page, 'On my way');
 
-  await page.getByRole('button', { name: 'Retry' }).click(ACK_TIMEOUT);
+  await page.getByRole('button', { name: 'Retry' }).click(ACK_TIMEOUT_OPTIONS);
 
   await expect(getMessageInput(page)).toHaveValue('');
   await expect(getMessage(page, 'On my way')).toHaveCount(1);
   expect(await listServerPosts(server)).toHaveLength(1);
 });
 
-test('text sent on a silently dead link is still there after a restart', async ({ page, server }) => {
-  const link = await interceptSocket(page);
-  link.isDroppingOutgoing = true;
+test('text sent on a half-open connection is still there after a restart', async ({ page, server }) => {
+  const socketControl = await interceptSocket(page);
+  socketControl.isDroppingOutgoing = true;
   await sendText(page, 'In the tunnel');
 
   await page.reload();

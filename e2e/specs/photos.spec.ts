@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { CHAT_PATH, getSendButton, listServerPosts, reportUntilUnderReview } from '../support/chat';
+import { CHAT_PATH, getSendButton, listServerPosts } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { reportUntilUnderReview } from '../support/moderation';
 import type { Phone } from '../support/phone';
 import { createJpeg } from '../support/photos';
 import type { ServerClient } from '../support/serverClient';

@@ -10,7 +10,7 @@ test('a status that expires turns Unknown on an open list', async ({ server, ope
   await expect(page.getByRole('button', { name: /^Daikoku, Unknown/ })).toBeVisible();
 });
 
-test('the list catches up with a report made while the phone was offline', async ({ server, openPhone }) => {
+test('the list shows a report made while the phone was offline', async ({ server, openPhone }) => {
   const phone = await openPhone();
   await expect(phone.page.getByRole('button', { name: /^Daikoku, Unknown/ })).toBeVisible();
   await phone.goOffline();

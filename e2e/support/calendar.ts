@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+export const CALENDAR_PATH = '/rest-areas/daikoku/calendar';
+
 /** The days of the shown month that have an estimate, on an English phone. */
 function getUnlockedDays(page: Page) {
   return page.getByRole('button', { name: /(Sun|Mon|Tue|Wed|Thu|Fri|Sat) \d+ / });

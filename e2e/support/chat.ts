@@ -48,12 +48,6 @@ export async function createNumberedPosts(server: ServerClient, count: number) {
   return posts;
 }
 
-export async function reportUntilUnderReview(server: ServerClient, postId: string) {
-  for (const name of ['Aoi', 'Haru', 'Sara']) {
-    await (await server.signIn(name)).api.reportPost({ path: { id: postId }, body: { reason: 'spam' } });
-  }
-}
-
 export async function waitUntilCached(page: Page, text: string) {
   await expect.poll(() => page.evaluate(() => localStorage.getItem('aiteru.posts.daikoku'))).toContain(text);
 }
@@ -63,19 +57,19 @@ export async function waitUntilCached(page: Page, text: string) {
  * frames in that direction without closing; a new connection clears both flags.
  */
 export async function interceptSocket(page: Page) {
-  const link = { isDroppingOutgoing: false, isDroppingIncoming: false, sentFrames: [] as string[] };
+  const socketControl = { isDroppingOutgoing: false, isDroppingIncoming: false, sentFrames: [] as string[] };
   await page.routeWebSocket(/socket\.io/, (pageSocket) => {
-    Object.assign(link, { isDroppingOutgoing: false, isDroppingIncoming: false });
+    Object.assign(socketControl, { isDroppingOutgoing: false, isDroppingIncoming: false });
     const serverSocket = pageSocket.connectToServer();
     pageSocket.onMessage((frame) => {
-      link.sentFrames.push(String(frame));
-      if (!link.isDroppingOutgoing) serverSocket.send(frame);
+      socketControl.sentFrames.push(String(frame));
+      if (!socketControl.isDroppingOutgoing) serverSocket.send(frame);
     });
     serverSocket.onMessage((frame) => {
-      if (!link.isDroppingIncoming) pageSocket.send(frame);
+      if (!socketControl.isDroppingIncoming) pageSocket.send(frame);
     });
   });
   await page.reload();
   await page.waitForResponse(/daikoku\/posts/);
-  return link;
+  return socketControl;
 }

@@ -17,6 +17,9 @@ const MAX_SCREENSHOT_ATTEMPTS = 4;
 /** The status bar and the home indicator of a phone of each width. */
 const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 320: { top: 20, bottom: 0 } };
 
+/** The options of a scene that creates all of its own data. */
+export const WITHOUT_SAMPLE_DATA = { hasSampleData: false };
+
 /** VARIANT, such as "ja-dark" or "320", narrows each dimension of which it names a value. */
 function selectVariants<Value extends string | number>(values: Value[]) {
   const requestedValues = process.env.VARIANT?.split(/[-,]/) ?? [];
@@ -38,7 +41,7 @@ interface SceneContext {
    * Saves the page in each colour scheme and width as screenshots/<scene>[-<state>].<variant>.png. `subject` is
    * scrolled into view at each width.
    */
-  capture: (page: Page, state?: string, subject?: Locator) => Promise<void>;
+  captureScreen: (page: Page, state?: string, subject?: Locator) => Promise<void>;
 }
 
 /** Repeats the screenshot until two in a row are equal, or up to a limit while something keeps animating. */
@@ -101,7 +104,8 @@ export function defineScene(
         openPhone: (options) => openPhone({ language, ...options }),
         t: createI18n(language).t,
         language,
-        capture: (page, state, subject) => captureVariants(page, state ? `${name}-${state}` : name, language, subject),
+        captureScreen: (page, state, subject) =>
+          captureVariants(page, state ? `${name}-${state}` : name, language, subject),
       }),
     );
   }

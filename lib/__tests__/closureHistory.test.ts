@@ -14,7 +14,7 @@ describe('isClosureWeekdayRelevant', () => {
   it.each([
     ['05:59', true],
     ['06:00', false],
-  ])("at %s on Sunday, Saturday's history bears on today: %s", (time, expectedResult) => {
+  ])("at %s on Sunday, Saturday's history applies to today: %s", (time, expectedResult) => {
     const nowMs = Date.parse(`2027-01-10T${time}:00+09:00`);
 
     expect(isClosureWeekdayRelevant(SATURDAY, '2027-01-10', nowMs)).toBe(expectedResult);

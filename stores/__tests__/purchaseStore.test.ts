@@ -6,7 +6,7 @@ const user = createUser();
 const subscriber = createUser({ subscriptionActive: true });
 const claim = { userId: user.id, type: 'subscription', proof: 'receipt-1' } as const;
 
-function setUp(pendingClaim = claim) {
+function createRuntimeWithClaim(pendingClaim = claim) {
   const runtime = createTestRuntime({ user });
   runtime.purchaseStore.getState().addClaim(pendingClaim);
   return {
@@ -16,8 +16,8 @@ function setUp(pendingClaim = claim) {
   };
 }
 
-it('applies a granted claim to the member and forgets it', async () => {
-  const { runtime, submitClaims, getPendingClaims } = setUp();
+it('applies a granted claim to the member and removes it', async () => {
+  const { runtime, submitClaims, getPendingClaims } = createRuntimeWithClaim();
   stubApi(runtime, 'createPurchase', subscriber);
 
   await submitClaims();
@@ -31,7 +31,7 @@ it.each([
   ['a server error', new RequestError({ code: 'SERVICE_UNAVAILABLE', message: '' })],
   ['an expired session', new RequestError({ code: 'UNAUTHENTICATED', message: '' })],
 ])('keeps the claim after %s', async (_name, error) => {
-  const { runtime, submitClaims, getPendingClaims } = setUp();
+  const { runtime, submitClaims, getPendingClaims } = createRuntimeWithClaim();
   stubApiError(runtime, 'createPurchase', error);
 
   await expect(submitClaims()).rejects.toBe(error);
@@ -39,8 +39,8 @@ it.each([
   expect(getPendingClaims()).toEqual([claim]);
 });
 
-it('forgets a claim that the server refused', async () => {
-  const { runtime, submitClaims, getPendingClaims } = setUp();
+it('removes a claim that the server refused', async () => {
+  const { runtime, submitClaims, getPendingClaims } = createRuntimeWithClaim();
   stubApiError(runtime, 'createPurchase', new RequestError({ code: 'RECEIPT_INVALID', message: '' }));
 
   await expect(submitClaims()).rejects.toThrow('RECEIPT_INVALID');
@@ -49,24 +49,24 @@ it('forgets a claim that the server refused', async () => {
 });
 
 describe('a reward token that is refused', () => {
-  function setUpRefusal(premiumUntil: string | null) {
-    const context = setUp({ ...claim, type: 'rewardPass', proof: 'token-1' });
+  function createRefusedClaim(premiumUntil: string | null) {
+    const context = createRuntimeWithClaim({ ...claim, type: 'rewardPass', proof: 'token-1' });
     stubApiError(context.runtime, 'claimReward', new RequestError({ code: 'REWARD_INVALID', message: '' }));
     stubApi(context.runtime, 'getMe', createUser({ premiumUntil }));
     return context;
   }
 
   it('counts as granted when the member has a running pass', async () => {
-    await expect(setUpRefusal(getMinutesAgo(-600)).submitClaims()).resolves.toBeUndefined();
+    await expect(createRefusedClaim(getMinutesAgo(-600)).submitClaims()).resolves.toBeUndefined();
   });
 
   it('stays refused when the member has none', async () => {
-    await expect(setUpRefusal(null).submitClaims()).rejects.toThrow('REWARD_INVALID');
+    await expect(createRefusedClaim(null).submitClaims()).rejects.toThrow('REWARD_INVALID');
   });
 });
 
 it('keeps the claim across a restart', async () => {
-  setUp();
+  createRuntimeWithClaim();
   const { purchaseStore } = createTestRuntime({ user });
 
   await purchaseStore.persist.rehydrate();
@@ -75,7 +75,7 @@ it('keeps the claim across a restart', async () => {
 });
 
 it("does not send another member's claim", async () => {
-  const { runtime, submitClaims } = setUp({ ...claim, userId: 'another-user' });
+  const { runtime, submitClaims } = createRuntimeWithClaim({ ...claim, userId: 'another-user' });
   const createPurchase = stubApi(runtime, 'createPurchase', subscriber);
 
   await submitClaims();
@@ -84,7 +84,7 @@ it("does not send another member's claim", async () => {
 });
 
 it('sends a reward token once for concurrent submissions', async () => {
-  const { runtime, submitClaims } = setUp({ ...claim, type: 'rewardPass', proof: 'token-1' });
+  const { runtime, submitClaims } = createRuntimeWithClaim({ ...claim, type: 'rewardPass', proof: 'token-1' });
   const claimReward = stubApi(runtime, 'claimReward', user);
 
   await Promise.all([submitClaims(), submitClaims()]);

@@ -3,7 +3,7 @@ import { createFakePushGateway } from '@/testing/fakePushGateway';
 import { createUser } from '@/testing/fixtures';
 import { createTestRuntime, stubApi, stubApiError } from '@/testing/runtime';
 
-function setUp(permission, user = createUser()) {
+function createPushRuntime(permission, user = createUser()) {
   const pushGateway = createFakePushGateway(permission);
   const runtime = createTestRuntime({ user, services: { pushGateway } });
   return {
@@ -16,7 +16,7 @@ function setUp(permission, user = createUser()) {
 }
 
 it('registers the token once for a session', async () => {
-  const { push, registerPushToken } = setUp('granted');
+  const { push, registerPushToken } = createPushRuntime('granted');
 
   await Promise.all([push.syncPushToken(), push.syncPushToken()]);
 
@@ -24,7 +24,7 @@ it('registers the token once for a session', async () => {
 });
 
 it('registers the token again for a new session', async () => {
-  const { runtime, push, registerPushToken } = setUp('granted');
+  const { runtime, push, registerPushToken } = createPushRuntime('granted');
   await push.syncPushToken();
 
   runtime.sessionStore.setState({ token: 'next-session-token' });
@@ -34,7 +34,7 @@ it('registers the token again for a new session', async () => {
 });
 
 it('registers a token that the platform has replaced', async () => {
-  const { push, pushGateway, registerPushToken } = setUp('granted');
+  const { push, pushGateway, registerPushToken } = createPushRuntime('granted');
   await push.syncPushToken();
 
   pushGateway.register.mockResolvedValue('next-push-token');
@@ -44,7 +44,7 @@ it('registers a token that the platform has replaced', async () => {
 });
 
 it('registers nothing for a guest', async () => {
-  const { push, pushGateway } = setUp('granted', null);
+  const { push, pushGateway } = createPushRuntime('granted', null);
 
   await push.syncPushToken();
 
@@ -52,7 +52,7 @@ it('registers nothing for a guest', async () => {
 });
 
 it.each(['denied', 'undetermined'])('removes the token when the permission has become %s', async (permission) => {
-  const { push, pushGateway, deletePushToken } = setUp('granted');
+  const { push, pushGateway, deletePushToken } = createPushRuntime('granted');
   await push.syncPushToken();
 
   pushGateway.getPermission.mockResolvedValue(permission);
@@ -62,7 +62,7 @@ it.each(['denied', 'undetermined'])('removes the token when the permission has b
 });
 
 it('never prompts during a sync', async () => {
-  const { push, pushGateway } = setUp('undetermined');
+  const { push, pushGateway } = createPushRuntime('undetermined');
 
   await push.syncPushToken();
 
@@ -70,7 +70,7 @@ it('never prompts during a sync', async () => {
 });
 
 it('does not prompt again after a denial', async () => {
-  const { push, pushGateway } = setUp('denied');
+  const { push, pushGateway } = createPushRuntime('denied');
 
   await push.requestPermission();
 
@@ -78,7 +78,7 @@ it('does not prompt again after a denial', async () => {
 });
 
 it('repeats a failed registration at the next sync', async () => {
-  const { runtime, push } = setUp('granted');
+  const { runtime, push } = createPushRuntime('granted');
   stubApiError(runtime, 'registerPushToken', new NetworkError('timeout'));
   await expect(push.syncPushToken()).rejects.toThrow('timeout');
 

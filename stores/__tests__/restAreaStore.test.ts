@@ -11,7 +11,7 @@ it('keeps an event that is newer than the response that follows it', async () =>
   expect(runtime.restAreaStore.getState().restAreas).toMatchObject([{ status: 'full' }]);
 });
 
-it('ignores an event that is older than the held copy', () => {
+it('ignores an event that is older than the stored copy', () => {
   const { restAreaStore } = createTestRuntime({ restAreas: [createFullRestArea(0)] });
 
   restAreaStore.getState().applyUpdate(createRestArea({ derivedAt: getMinutesAgo(1) }));

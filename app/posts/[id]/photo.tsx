@@ -8,7 +8,7 @@ export default function PhotoRoute(): ReactElement {
   const { id, ...album } = useLocalSearchParams<{ id: string } & Partial<PhotoAlbum>>();
   return (
     <>
-      {/* The system's swipe back would take the swipe to the previous photo. */}
+      {/* The system's swipe back would intercept the swipe to the previous photo. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <PhotoViewer key={id} initialPostId={id} album={album} />
     </>

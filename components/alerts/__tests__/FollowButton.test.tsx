@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { NetworkError } from '@/api/errors';
 import { createFollow, stubAlertSettings } from '@/testing/alertFixtures';
 import { createFakePushGateway } from '@/testing/fakePushGateway';
 import { createRestArea, createUser } from '@/testing/fixtures';
+import { pressButton } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime, stubApiError } from '@/testing/runtime';
 
 import { FollowButton } from '../FollowButton';
@@ -15,10 +16,6 @@ function renderButton({ follows = [], user = createUser(), promptAnswer = 'grant
   const saved = stubAlertSettings(runtime, follows);
   renderWithRuntime(<FollowButton restArea={createRestArea()} />, runtime);
   return { runtime, saved };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('asks for the permission at the first follow and registers the token', async () => {

@@ -1,21 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { GoogleSignInResult } from '@/services/types';
 import { createUser } from '@/testing/fixtures';
+import { pressButton, pressButtonRepeatedly } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
 
 import { SignInScreen } from '../SignInScreen';
 
+const GOOGLE_BUTTON = 'Sign in with Google';
 const SUCCESS = { type: 'success', idToken: 'id-token' } as const;
 
 function renderScreen(result: GoogleSignInResult) {
   const runtime = createTestRuntime({ services: { googleSignIn: { signIn: async () => result } } });
   renderWithRuntime(<SignInScreen />, runtime);
   return runtime;
-}
-
-function pressGoogleButton() {
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in with Google' }));
 }
 
 it.each([
@@ -25,7 +23,7 @@ it.each([
 ] as const)('leaves the user a guest with a message when %s', async (_description, result, expectedMessage) => {
   const runtime = renderScreen(result);
 
-  pressGoogleButton();
+  await pressButton(GOOGLE_BUTTON);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(runtime.sessionStore.getState().user).toBeNull();
@@ -37,7 +35,7 @@ it('resumes the action that the guest had started', async () => {
   runtime.sessionStore.setState({ pendingAction });
   stubApi(runtime, 'signInWithGoogle', { token: 'token', user: createUser(), isNew: false });
 
-  pressGoogleButton();
+  await pressButton(GOOGLE_BUTTON);
 
   await waitFor(() => expect(pendingAction).toHaveBeenCalledTimes(1));
 });
@@ -45,8 +43,7 @@ it('resumes the action that the guest had started', async () => {
 it('signs in once on a double tap', async () => {
   const runtime = renderScreen(SUCCESS);
 
-  pressGoogleButton();
-  pressGoogleButton();
+  await pressButtonRepeatedly(GOOGLE_BUTTON, 2);
 
   await screen.findByText(/Can’t reach Aiteru/);
   expect(runtime.api.signInWithGoogle).toHaveBeenCalledTimes(1);

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createNumberedPost } from '@/testing/chatFixtures';
 import { createDeferred } from '@/testing/deferred';
 import { createUser } from '@/testing/fixtures';
-import { fillField, pressButton } from '@/testing/queries';
+import { fillField, pressButton, pressButtonRepeatedly } from '@/testing/queries';
 import { renderChat } from '@/testing/renderChat';
 import { createTestRuntime } from '@/testing/runtime';
 
@@ -33,7 +33,7 @@ it('keeps the text until the acknowledgement', async () => {
 it('sends once for three taps that arrive before a render', async () => {
   const { sendMessage } = await composeMessage();
 
-  await act(async () => [1, 2, 3].forEach(() => fireEvent.press(screen.getByRole('button', { name: 'Send' }))));
+  await pressButtonRepeatedly('Send', 3);
 
   expect(sendMessage).toHaveBeenCalledTimes(1);
 });

@@ -6,26 +6,26 @@ import { createTestRuntime, renderWithRuntime } from '@/testing/runtime';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
 
-const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
-beforeEach(() => announce.mockClear());
+beforeEach(() => announceMock.mockClear());
 
 it('announces a failure', () => {
   renderWithRuntime(<Notice tone="danger" message="Not sent" />, createTestRuntime());
 
-  expect(announce.mock.calls).toEqual([['Not sent']]);
+  expect(announceMock.mock.calls).toEqual([['Not sent']]);
 });
 
 it('does not announce a hint', () => {
   renderWithRuntime(<Notice tone="neutral" message="Sorted by name" />, createTestRuntime());
 
-  expect(announce).not.toHaveBeenCalled();
+  expect(announceMock).not.toHaveBeenCalled();
 });
 
 it("announces a field's error", () => {
   renderWithRuntime(<TextField label="Nickname" value="M" error="Too short" />, createTestRuntime());
 
-  expect(announce.mock.calls).toEqual([['Too short']]);
+  expect(announceMock.mock.calls).toEqual([['Too short']]);
 });
 
 it('announces an error toast once', () => {
@@ -34,5 +34,5 @@ it('announces an error toast once', () => {
 
   act(() => runtime.toastStore.getState().showToast({ type: 'error', message: 'Not saved' }));
 
-  expect(announce.mock.calls).toEqual([['Not saved']]);
+  expect(announceMock.mock.calls).toEqual([['Not saved']]);
 });

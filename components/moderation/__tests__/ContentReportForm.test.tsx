@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '@/api/errors';
 import ContentReportRoute from '@/app/posts/[id]/report';
 import { createUser } from '@/testing/fixtures';
-import { fillField, pressButton, pressRadio } from '@/testing/queries';
+import { fillField, pressButton, pressRadio, pressButtonRepeatedly } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi, stubApiError } from '@/testing/runtime';
 
@@ -29,6 +29,16 @@ it('sends the reason and the note, then goes back', async () => {
     path: { id: 'post-1' },
     body: { reason: 'spam', note: 'Third time today' },
   });
+});
+
+it('sends one report on a double tap', async () => {
+  const reportPost = stubApi(renderForm(), 'reportPost', undefined);
+  await pressRadio(/Spam/);
+
+  await pressButtonRepeatedly('Send report', 2);
+
+  await screen.findByText(/Report sent/);
+  expect(reportPost).toHaveBeenCalledTimes(1);
 });
 
 it('hides a reported post for the reporter', async () => {

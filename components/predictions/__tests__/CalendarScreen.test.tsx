@@ -101,7 +101,7 @@ describe('with premium', () => {
     expect(queryDays()).toHaveLength(1);
   });
 
-  it('moves today on at midnight without a request', async () => {
+  it('advances today at midnight without a request', async () => {
     const runtime = await renderCalendar(createPremiumCalendar(TODAY), subscriber);
 
     setJapanTime(runtime, '2027-01-10T00:00');

@@ -19,7 +19,7 @@ it('gives the busiest and the quietest hours as an estimate', async () => {
   expect(await screen.findByRole('button')).toHaveTextContent(/Estimate.*Busiest 20:00–23:00.*Quietest 3:00–7:00/);
 });
 
-it("shows Saturday's closure history in the small hours of Sunday", async () => {
+it("shows Saturday's closure history before 06:00 on Sunday", async () => {
   const closureHistory = [{ weekday: 6, closedDayCount: 6, observedDayCount: 8, medianTime: '20:30' }];
   renderCard(createFreeCalendar('2027-01-10', { closureHistory }));
 

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RequestError } from '@/api/errors';
 import { createUser } from '@/testing/fixtures';
+import { pressButton, pressButtonRepeatedly } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime, stubApi, stubApiError } from '@/testing/runtime';
 
 import { PremiumContent } from '../PremiumContent';
@@ -35,16 +36,12 @@ async function renderPremium({ user = createUser(), isOffline = false } = {}) {
   return { runtime, billing, rewardAds };
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('subscribing', () => {
   it('opens the store once on a double tap', async () => {
     const { runtime, billing } = await renderPremium();
     stubApi(runtime, 'createPurchase', subscriber);
 
-    await act(async () => [SUBSCRIBE, SUBSCRIBE].forEach(pressButton));
+    await pressButtonRepeatedly(SUBSCRIBE, 2);
 
     expect(billing.purchase).toHaveBeenCalledTimes(1);
   });
@@ -53,7 +50,7 @@ describe('subscribing', () => {
     const { runtime } = await renderPremium();
     const createPurchase = stubApi(runtime, 'createPurchase', subscriber);
 
-    pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE);
 
     expect(await screen.findByText('Subscription active')).toBeOnTheScreen();
     expect(createPurchase).toHaveBeenCalledWith({ body: { receipt: 'receipt-1' } });
@@ -67,7 +64,7 @@ describe('subscribing', () => {
     const { billing } = await renderPremium();
     billing.purchase.mockResolvedValue({ type });
 
-    pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -75,7 +72,7 @@ describe('subscribing', () => {
   it('offers no second purchase while a receipt awaits the server', async () => {
     await renderPremium();
 
-    pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE);
 
     await screen.findByText(/Saved on this phone/);
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeDisabled();
@@ -85,7 +82,7 @@ describe('subscribing', () => {
     const { runtime, billing } = await renderPremium();
     stubApi(runtime, 'getMe', subscriber);
 
-    pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE);
 
     await screen.findByText('You already have a subscription.');
     expect(billing.purchase).not.toHaveBeenCalled();
@@ -98,7 +95,7 @@ describe('subscribing', () => {
       return { type: 'purchased', receipt: 'receipt-1' };
     });
 
-    pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE);
 
     await screen.findByText('You were signed out. Please sign in again.');
     expect(runtime.purchaseStore.getState().pendingClaims).toHaveLength(1);
@@ -108,7 +105,7 @@ describe('subscribing', () => {
     const { runtime } = await renderPremium();
     stubApiError(runtime, 'createPurchase', new RequestError({ code: 'RECEIPT_IN_USE', message: '' }));
 
-    pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE);
 
     expect(await screen.findByText(/belongs to another account/)).toBeOnTheScreen();
   });
@@ -125,7 +122,7 @@ describe('restoring', () => {
     const { runtime } = await renderPremium();
     const createPurchase = stubApi(runtime, 'createPurchase', subscriber);
 
-    pressButton('Restore purchase');
+    await pressButton('Restore purchase');
 
     await screen.findByText('Your subscription is restored.');
     expect(createPurchase).toHaveBeenCalledWith({ body: { receipt: 'receipt-1', isRestore: true } });
@@ -135,7 +132,7 @@ describe('restoring', () => {
     const { billing } = await renderPremium();
     billing.restore.mockResolvedValue({ type: 'notFound' });
 
-    pressButton('Restore purchase');
+    await pressButton('Restore purchase');
 
     expect(await screen.findByText(/no subscription to restore/)).toBeOnTheScreen();
   });
@@ -146,7 +143,7 @@ describe('the reward pass', () => {
     const { runtime } = await renderPremium();
     stubApi(runtime, 'claimReward', createPassHolder('2027-01-10T20:14:08'));
 
-    pressButton(WATCH_AD);
+    await pressButton(WATCH_AD);
 
     expect(await screen.findByText('24 h left')).toBeOnTheScreen();
   });
@@ -155,7 +152,7 @@ describe('the reward pass', () => {
     const { runtime, rewardAds } = await renderPremium();
     stubApi(runtime, 'getMe', createPassHolder('2027-01-09T22:14:00'));
 
-    pressButton(WATCH_AD);
+    await pressButton(WATCH_AD);
 
     await screen.findByText('One pass per 24 hours. The next one is available in 2 h.');
     expect(rewardAds.load).not.toHaveBeenCalled();
@@ -165,7 +162,7 @@ describe('the reward pass', () => {
     const { rewardAds } = await renderPremium();
     rewardAds.load.mockResolvedValue(false);
 
-    pressButton(WATCH_AD);
+    await pressButton(WATCH_AD);
 
     expect(await screen.findByText('No ad available, try later')).toBeOnTheScreen();
   });
@@ -177,7 +174,7 @@ describe('the reward pass', () => {
     const { rewardAds } = await renderPremium();
     rewardAds.show.mockResolvedValue({ type });
 
-    pressButton(WATCH_AD);
+    await pressButton(WATCH_AD);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });

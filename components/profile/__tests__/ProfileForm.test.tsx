@@ -22,7 +22,7 @@ async function pickPhoto() {
   await screen.findByRole('button', { name: 'Change photo' });
 }
 
-it('stores the saved nickname and goes back without a question', async () => {
+it('stores the saved nickname and goes back without a confirmation', async () => {
   const runtime = renderForm();
   stubApi(runtime, 'updateMe', createUser({ nickname: 'みお' }));
 

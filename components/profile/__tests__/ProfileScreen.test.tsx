@@ -21,11 +21,10 @@ async function confirmAction(name: string) {
   await pressButton(name);
 }
 
-it('offers a guest Sign in and the settings', () => {
+it("offers a guest Sign in instead of a member's lists", () => {
   renderProfile(createTestRuntime());
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Language/ })).toBeOnTheScreen();
   expect(screen.queryByText('My posts')).toBeNull();
 });
 

@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 import type { RestArea } from '@/api/generated';
 import type { LocationResult } from '@/services/types';
 import { createFullRestArea, createRestArea } from '@/testing/fixtures';
+import { pressButton } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
 
 import { RestAreaListScreen } from '../RestAreaListScreen';
@@ -56,8 +57,10 @@ it('marks a cached status whose reports have expired as last known', () => {
   expect(screen.getByText('Last known 2 h ago')).toBeOnTheScreen();
 });
 
-it('does not read the location until distance sorting is chosen', () => {
+it('does not read the location until distance sorting is chosen', async () => {
   const getLocation = renderWithLocation({ type: 'denied' });
+
+  await pressButton('Sort: Featured');
 
   expect(getLocation).not.toHaveBeenCalled();
 });
@@ -70,11 +73,11 @@ it('sorts by distance', async () => {
   await waitFor(() => expect(getListedNames()).toEqual(['Umihotaru', 'Daikoku', 'Shibaura']));
 });
 
-describe('distance sorting on the move', () => {
+describe('distance sorting while the position changes', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  async function travel(minutes: number, nextResult: LocationResult) {
+  async function renderAfterMinutes(minutes: number, nextResult: LocationResult) {
     const getLocation = renderWithLocation({ type: 'located', coordinates: { lat: 35.46, lng: 139.9 } });
     selectNearest();
     await screen.findByRole('button', { name: 'Sort: Nearest' });
@@ -83,19 +86,19 @@ describe('distance sorting on the move', () => {
   }
 
   it('follows the position', async () => {
-    await travel(2, { type: 'located', coordinates: { lat: 35.64, lng: 139.68 } });
+    await renderAfterMinutes(2, { type: 'located', coordinates: { lat: 35.64, lng: 139.68 } });
 
     expect(getListedNames()[0]).toBe('Shibaura');
   });
 
-  it('keeps its order through a tunnel', async () => {
-    await travel(5, { type: 'unavailable' });
+  it('keeps its order while no position is available', async () => {
+    await renderAfterMinutes(5, { type: 'unavailable' });
 
     expect(getListedNames()[0]).toBe('Umihotaru');
   });
 
-  it('gives up a position that is over 10 minutes old', async () => {
-    await travel(12, { type: 'unavailable' });
+  it('discards a position that is over 10 minutes old', async () => {
+    await renderAfterMinutes(12, { type: 'unavailable' });
 
     expect(screen.getByText(/Can’t find your location/)).toBeOnTheScreen();
   });

@@ -18,7 +18,7 @@ function createOpenRestArea(name: string, lat: number, ageMinutes = 5) {
   return createFullRestArea(ageMinutes, { id: name.toLowerCase(), name, lat, status: 'open' });
 }
 
-it('shows how many reports the status rests on', async () => {
+it('shows the number of reports behind the status', async () => {
   renderScreen(createFullRestArea(2, { reportCount: 3, oldestReportAt: getMinutesAgo(26) }));
 
   expect(await screen.findByText('3 reports in 30 min')).toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('the note behind the status', () => {
 
   it.each([
     ['no longer counts', { createdAt: getMinutesAgo(61) }],
-    ['has been overtaken by a different status', { congestion: 'empty' }],
+    ['disagrees with the current status', { congestion: 'empty' }],
     ['is under review', { state: 'underReview', userId: createUser().id }],
   ] as const)('is left out when its report %s', async (_description, overrides) => {
     await renderWithPosts([{ ...notedReport, ...overrides }]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, act } from '@testing-library/react-native';
 
 import { RequestError } from '@/api/errors';
 import type { Runtime } from '@/context/createRuntime';
@@ -44,12 +44,21 @@ it('asks for a status when none is chosen', () => {
   expect(screen.getByText('Choose a status first.')).toBeOnTheScreen();
 });
 
-it('refuses a note over 200 characters', () => {
+it('names the limit while the note is over 200 characters', () => {
   renderForm(createTestRuntime({ user }));
 
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'a'.repeat(201));
 
   expect(screen.getByText('That’s too long. The limit is 200 characters.')).toBeOnTheScreen();
+});
+
+it('does not post a note over 200 characters', async () => {
+  const runtime = createTestRuntime({ user });
+  renderForm(runtime);
+
+  await act(async () => submitFullReport('a'.repeat(201)));
+
+  expect(runtime.api.createPost).not.toHaveBeenCalled();
 });
 
 it('keeps the note after a refusal', async () => {
@@ -73,6 +82,7 @@ it('retries an unanswered request with the same idempotency key', async () => {
 
   await waitFor(() => expect(createPostStub).toHaveBeenCalledTimes(2));
   const [firstKey, secondKey] = createPostStub.mock.calls.map(([{ body }]) => body.idempotencyKey);
+  expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
 });
 
