@@ -29,6 +29,10 @@ interface TestRuntimeOptions {
 // A query that settles after a test's last assertion is an expected update.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// So is FlashList's state update in the frame after its first layout.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => void act(() => callback(time)));
+
 beforeEach(() => AsyncStorage.clear());
 
 /** The app's real stores, without a connection. An API method that the test has not stubbed fails as unreachable. */
