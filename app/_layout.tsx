@@ -6,7 +6,7 @@ import { WelcomeGate } from '@/components/auth/WelcomeGate';
 import { OverlayHost } from '@/components/common/OverlayHost';
 import { ToastHost } from '@/components/common/ToastHost';
 import { useAppEffects } from '@/hooks/useAppEffects';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
 

@@ -2,11 +2,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 
-import { useLanguageSync } from './useLanguageSync';
-import { usePremiumSync } from './usePremiumSync';
-import { usePushAlerts } from './usePushAlerts';
-import { useSessionRejectionNotice } from './useSessionRejectionNotice';
-import { useTheme } from './useTheme';
+import { useLanguageSync } from '@/hooks/alerts/useLanguageSync';
+import { usePremiumSync } from '@/hooks/premium/usePremiumSync';
+import { usePushAlerts } from '@/hooks/alerts/usePushAlerts';
+import { useSessionRejectionNotice } from '@/hooks/auth/useSessionRejectionNotice';
+import { useTheme } from '@/hooks/common/useTheme';
 
 /** The effects that run for as long as the app does, whichever screen is open. */
 export function useAppEffects(): void {

@@ -7,7 +7,7 @@ import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/auth/useUser';
 
 interface AdminGateProps {
   children: ReactNode;

@@ -6,8 +6,8 @@ import type { Author, ReportQueueItem, Restriction } from '@/api/generated';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
-import { useModerationActions } from '@/hooks/useModerationActions';
-import { useOverlay } from '@/hooks/useOverlay';
+import { useModerationActions } from '@/hooks/admin/useModerationActions';
+import { useOverlay } from '@/hooks/common/useOverlay';
 import { spacing } from '@/lib/theme';
 
 import { QueueSummary } from './QueueSummary';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/common/Dialog';
-import type { ContentReference } from '@/hooks/useModerationActions';
+import type { ContentReference } from '@/hooks/admin/useModerationActions';
 
 interface RemoveContentDialogProps {
   targetType: ContentReference['targetType'];

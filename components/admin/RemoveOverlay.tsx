@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useModerationActions, type ContentReference } from '@/hooks/useModerationActions';
+import { useModerationActions, type ContentReference } from '@/hooks/admin/useModerationActions';
 import { RemoveContentDialog } from './RemoveContentDialog';
 
 interface RemoveOverlayProps {

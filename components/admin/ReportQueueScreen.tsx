@@ -6,8 +6,8 @@ import { Screen } from '@/components/common/Screen';
 import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
 
-import { useReportQueue } from '@/hooks/useReportQueue';
-import { useRestrictions } from '@/hooks/useRestrictions';
+import { useReportQueue } from '@/hooks/admin/useReportQueue';
+import { useRestrictions } from '@/hooks/admin/useRestrictions';
 import { QueueCard } from './QueueCard';
 
 export function ReportQueueScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
-import { useRelativeTime } from '@/hooks/useClock';
+import { useRelativeTime } from '@/hooks/common/useClock';
 import { formatAuthorName } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 

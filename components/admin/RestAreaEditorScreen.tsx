@@ -7,7 +7,7 @@ import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SkeletonList } from '@/components/common/SkeletonList';
-import { useRestAreaRecords } from '@/hooks/useRestAreaRecords';
+import { useRestAreaRecords } from '@/hooks/admin/useRestAreaRecords';
 
 import { RestAreaForm } from './RestAreaForm';
 import { createEmptyValues, formatRecord } from './restAreaValues';

@@ -8,7 +8,7 @@ import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 
 interface RestAreaRecordCardProps {

@@ -6,7 +6,7 @@ import { Header } from '@/components/common/Header';
 import { HeaderButton } from '@/components/common/HeaderButton';
 import { Screen } from '@/components/common/Screen';
 import { QueryList } from '@/components/lists/QueryList';
-import { useRestAreaRecords } from '@/hooks/useRestAreaRecords';
+import { useRestAreaRecords } from '@/hooks/admin/useRestAreaRecords';
 
 import { RestAreaRecordCard } from './RestAreaRecordCard';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Restriction } from '@/api/generated';
 import { Dialog } from '@/components/common/Dialog';
 import { UserCard } from '@/components/lists/UserCard';
-import { useModerationActions } from '@/hooks/useModerationActions';
-import { useOverlay } from '@/hooks/useOverlay';
-import { useRestrictionEndFormatter } from '@/hooks/useRestrictions';
+import { useModerationActions } from '@/hooks/admin/useModerationActions';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import { useRestrictionEndFormatter } from '@/hooks/admin/useRestrictions';
 
 interface RestrictionCardProps {
   restriction: Restriction;

@@ -5,7 +5,7 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { QueryList } from '@/components/lists/QueryList';
 
-import { useRestrictions } from '@/hooks/useRestrictions';
+import { useRestrictions } from '@/hooks/admin/useRestrictions';
 import { RestrictionCard } from './RestrictionCard';
 
 export function RestrictionsScreen(): ReactElement {

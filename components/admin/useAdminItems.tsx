@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Author } from '@/api/generated';
 import type { MenuItem } from '@/components/common/MenuSheet';
-import type { ContentReference } from '@/hooks/useModerationActions';
-import { useOverlay } from '@/hooks/useOverlay';
+import type { ContentReference } from '@/hooks/admin/useModerationActions';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 import { RemoveOverlay } from './RemoveOverlay';
 import { RestrictOverlay } from './RestrictOverlay';

@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
-import { useFollows } from '@/hooks/useFollows';
-import { useNotificationPrefs } from '@/hooks/useNotificationPrefs';
-import { useRestAreas } from '@/hooks/useRestAreas';
+import { useFollows } from '@/hooks/alerts/useFollows';
+import { useNotificationPrefs } from '@/hooks/alerts/useNotificationPrefs';
+import { useRestAreas } from '@/hooks/rest-areas/useRestAreas';
 import { spacing } from '@/lib/theme';
 
 import { AlertSettingsSkeleton } from './AlertSettingsSkeleton';

@@ -6,7 +6,7 @@ import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { useFollows } from '@/hooks/useFollows';
+import { useFollows } from '@/hooks/alerts/useFollows';
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();

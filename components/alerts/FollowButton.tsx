@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { HeaderButton } from '@/components/common/HeaderButton';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useFollowToggle } from '@/hooks/useFollowToggle';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useFollowToggle } from '@/hooks/alerts/useFollowToggle';
 
 interface FollowButtonProps {
   restArea: RestArea;

@@ -12,10 +12,10 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { StatusChip } from '@/components/status/StatusChip';
-import type { FollowSettings } from '@/hooks/useFollows';
-import { useFollowToggle } from '@/hooks/useFollowToggle';
-import { useRestAreaLabels } from '@/hooks/useRestArea';
-import { useTheme } from '@/hooks/useTheme';
+import type { FollowSettings } from '@/hooks/alerts/useFollows';
+import { useFollowToggle } from '@/hooks/alerts/useFollowToggle';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
+import { useTheme } from '@/hooks/common/useTheme';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 const TOGGLE_NAMES = ['notifyFull', 'notifyOpen'] as const;

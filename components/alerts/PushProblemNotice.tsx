@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
-import { usePushProblem } from '@/hooks/usePushProblem';
+import { usePushProblem } from '@/hooks/alerts/usePushProblem';
 
 const ACTION_LABEL_KEYS = {
   denied: 'common.openSettings',

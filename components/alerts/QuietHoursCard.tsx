@@ -6,7 +6,7 @@ import type { NotificationPrefs } from '@/api/generated';
 import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { spacing } from '@/lib/theme';
 
 import { TimeField } from './TimeField';

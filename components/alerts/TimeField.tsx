@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useRuntime } from '@/context/RuntimeContext';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 interface TimeFieldProps {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsNarrow } from '@/hooks/common/useIsNarrow';
 import { AppLogo } from '@/icons/AppLogo';
 import { LoopRoadBackdrop } from '@/icons/LoopRoadBackdrop';
 import { brandColors } from '@/lib/colors';

@@ -6,7 +6,7 @@ import { HeaderButton } from '@/components/common/HeaderButton';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ProfileForm } from '@/components/profile/ProfileForm';
-import { useFinishSignIn } from '@/hooks/useSignIn';
+import { useFinishSignIn } from '@/hooks/auth/useSignIn';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useSetting } from '@/hooks/useSetting';
+import { useHardwareBack } from '@/hooks/common/useHardwareBack';
+import { useSetting } from '@/hooks/common/useSetting';
 
 import { WelcomeScreen } from './WelcomeScreen';
 

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Notice } from '@/components/common/Notice';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { useRoom } from '@/hooks/useRoom';
+import { useRoom } from '@/hooks/chat/useRoom';
 import { spacing } from '@/lib/theme';
 
 import { MessageList, type MessageListHandle } from './MessageList';

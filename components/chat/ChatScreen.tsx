@@ -5,9 +5,9 @@ import type { RestArea } from '@/api/generated';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { StatusChip } from '@/components/status/StatusChip';
-import type { OutgoingMessage } from '@/hooks/useComposer';
-import { useRestAreaLabels, useStatusSource } from '@/hooks/useRestArea';
-import { useSendMessage } from '@/hooks/useSendMessage';
+import type { OutgoingMessage } from '@/hooks/chat/useComposer';
+import { useRestAreaLabels, useStatusSource } from '@/hooks/rest-areas/useRestArea';
+import { useSendMessage } from '@/hooks/chat/useSendMessage';
 import { TEXT_LIMITS } from '@/lib/text';
 import { MAX_HEADER_FONT_SCALE } from '@/lib/theme';
 

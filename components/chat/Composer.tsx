@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/auth/useUser';
 
 import { GuestComposer } from './GuestComposer';
 import { MemberComposer, type MemberComposerProps } from './MemberComposer';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { MAX_FONT_SCALE } from '@/lib/theme';
 
 import { useComposerStyles } from './composerStyles';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { useNowSelector } from '@/hooks/useClock';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { spacing } from '@/lib/theme';
 import { DAY_MS, formatJapanTime, isSameJapanDay, isSameJapanYear } from '@/lib/time';
 

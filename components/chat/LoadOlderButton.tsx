@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { useIsOffline } from '@/hooks/useConnection';
+import { useIsOffline } from '@/hooks/common/useConnection';
 
 interface LoadOlderButtonProps {
   label: string;

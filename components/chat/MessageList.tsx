@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReadyRoom } from '@/hooks/useRoom';
+import type { ReadyRoom } from '@/hooks/chat/useRoom';
 import { spacing } from '@/lib/theme';
 
 import { LoadOlderButton } from './LoadOlderButton';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PostBubble } from '@/components/posts/PostBubble';
-import { usePost, usePostCreatedAt } from '@/hooks/usePost';
+import { usePost, usePostCreatedAt } from '@/hooks/posts/usePost';
 import { spacing } from '@/lib/theme';
 import { isSameJapanDay } from '@/lib/time';
 

@@ -1,4 +1,4 @@
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { FONT_FAMILY, fontSizes, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 
 export const useComposerStyles = createThemedStyles((colors) => ({

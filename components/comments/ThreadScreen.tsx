@@ -10,8 +10,8 @@ import { HeaderButton } from '@/components/common/HeaderButton';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { useIsPostShown, usePost, usePostRequest } from '@/hooks/usePost';
-import { useRestAreaName } from '@/hooks/useRestArea';
+import { useIsPostShown, usePost, usePostRequest } from '@/hooks/posts/usePost';
+import { useRestAreaName } from '@/hooks/rest-areas/useRestArea';
 
 import { Thread } from './Thread';
 import { UnavailablePost } from './UnavailablePost';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { useNavigateBack } from '@/hooks/useNavigateBack';
-import { useIsPostHidden } from '@/hooks/usePost';
-import { usePostActions } from '@/hooks/usePostActions';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+import { useIsPostHidden } from '@/hooks/posts/usePost';
+import { usePostActions } from '@/hooks/posts/usePostActions';
 
 interface UnavailablePostProps {
   postId: string;

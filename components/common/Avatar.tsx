@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Author } from '@/api/generated';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { avatarColors, brandColors } from '@/lib/colors';
 import { getInitial } from '@/lib/text';
 import { radii } from '@/lib/theme';

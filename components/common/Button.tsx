@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { brandColors, type Colors, type Tone } from '@/lib/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import type { ToneName } from '@/lib/colors';
 import { MAX_FONT_SCALE, radii, spacing } from '@/lib/theme';
 

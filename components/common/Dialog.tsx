@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlay } from '@/hooks/useOverlay';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 import { Button } from './Button';

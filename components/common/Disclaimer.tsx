@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useOpenLink } from '@/hooks/useOpenLink';
-import { useTheme } from '@/hooks/useTheme';
+import { useOpenLink } from '@/hooks/common/useOpenLink';
+import { useTheme } from '@/hooks/common/useTheme';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 import { Icon } from './Icon';

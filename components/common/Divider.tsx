@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 
 export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/api/errors';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from '@/hooks/common/useErrorMessage';
 
 import { EmptyState } from './EmptyState';
 

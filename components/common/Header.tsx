@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useNavigateBack } from '@/hooks/useNavigateBack';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { brandColors } from '@/lib/colors';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { MAX_HEADER_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useRuntime } from '@/context/RuntimeContext';
-import { useMediaSource } from '@/hooks/useMediaSource';
+import { useMediaSource } from '@/hooks/common/useMediaSource';
 import { TRANSITION_MS } from '@/lib/theme';
 
 interface MediaImageProps extends Omit<ImageProps, 'source'> {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/generated';
-import { useRequireMember } from '@/hooks/useRequireMember';
-import { useUser } from '@/hooks/useUser';
+import { useRequireMember } from '@/hooks/auth/useRequireMember';
+import { useUser } from '@/hooks/auth/useUser';
 
 import { EmptyState } from './EmptyState';
 import { ScrollContent } from './ScrollContent';

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { useOverlay } from '@/hooks/useOverlay';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useTheme } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useTheme } from '@/hooks/common/useTheme';
 import type { ToneName } from '@/lib/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 

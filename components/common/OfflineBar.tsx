@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useNowSelector } from '@/hooks/useClock';
-import { useIsOffline, useLastUpdatedAt } from '@/hooks/useConnection';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { useIsOffline, useLastUpdatedAt } from '@/hooks/common/useConnection';
 import { spacing } from '@/lib/theme';
 import { formatRelativeTime } from '@/lib/time';
 

@@ -6,8 +6,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useCurrentOverlay, useOverlay } from '@/hooks/useOverlay';
+import { useHardwareBack } from '@/hooks/common/useHardwareBack';
+import { useCurrentOverlay, useOverlay } from '@/hooks/common/useOverlay';
 import { brandColors } from '@/lib/colors';
 import { spacing, TRANSITION_MS } from '@/lib/theme';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useRestrictionMessage } from '@/hooks/useOwnRestriction';
+import { useRestrictionMessage } from '@/hooks/auth/useOwnRestriction';
 import { Notice } from './Notice';
 
 /** Renders nothing unless the signed-in member is restricted. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 
 import { OfflineBar } from './OfflineBar';
 

@@ -4,8 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlay } from '@/hooks/useOverlay';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { radii, spacing, TRANSITION_MS } from '@/lib/theme';
 
 import { SectionTitle } from './SectionTitle';

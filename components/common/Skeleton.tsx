@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 const PULSE_MS = 800;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { brandColors } from '@/lib/colors';
 import { MIN_TOUCH_SIZE, radii, spacing, TRANSITION_MS } from '@/lib/theme';
 

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 import { Text } from './Text';

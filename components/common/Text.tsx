@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { FONT_FAMILY, fontSizes, fontWeights, MAX_FONT_SCALE } from '@/lib/theme';
 
 interface TextProps extends NativeTextProps {

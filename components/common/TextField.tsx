@@ -2,8 +2,8 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { countCharacters } from '@/lib/text';
 import { FONT_FAMILY, fontSizes, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme';
 

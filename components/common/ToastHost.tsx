@@ -3,8 +3,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/hooks/useTheme';
-import { useCurrentToast, useToast } from '@/hooks/useToast';
+import { createThemedStyles } from '@/hooks/common/useTheme';
+import { useCurrentToast, useToast } from '@/hooks/common/useToast';
 import { radii, spacing, TRANSITION_MS } from '@/lib/theme';
 
 import { Notice } from './Notice';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Footer } from '@/components/common/Footer';
 import { Notice } from '@/components/common/Notice';
-import { useIsOffline } from '@/hooks/useConnection';
+import { useIsOffline } from '@/hooks/common/useConnection';
 
 import type { FormSubmission } from './useFormSubmission';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/common/Dialog';
 import { useRuntime } from '@/context/RuntimeContext';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useOverlay } from '@/hooks/useOverlay';
+import { useErrorMessage } from '@/hooks/common/useErrorMessage';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 export interface FormSubmission {
   submitForm: () => void;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
-import { useOpenLink } from '@/hooks/useOpenLink';
+import { useOpenLink } from '@/hooks/common/useOpenLink';
 
 import { SectionCard } from './SectionCard';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 interface SectionCardProps {

@@ -10,10 +10,10 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { Notice } from '@/components/common/Notice';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SkeletonList } from '@/components/common/SkeletonList';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { ListQuery } from '@/hooks/useListQuery';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useErrorMessage } from '@/hooks/common/useErrorMessage';
+import type { ListQuery } from '@/hooks/common/useListQuery';
+import { useTheme } from '@/hooks/common/useTheme';
 import { spacing } from '@/lib/theme';
 
 interface QueryListProps<Item> {

@@ -12,10 +12,10 @@ import { Text } from '@/components/common/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { useNavigateBack } from '@/hooks/useNavigateBack';
-import { useIsRestricted } from '@/hooks/useOwnRestriction';
-import { useReportContent } from '@/hooks/useReportContent';
-import { useToast } from '@/hooks/useToast';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
+import { useReportContent } from '@/hooks/moderation/useReportContent';
+import { useToast } from '@/hooks/common/useToast';
 import { createTextSchema, TEXT_LIMITS } from '@/lib/text';
 
 import { ReasonField } from './ReasonField';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MenuPreview } from '@/components/posts/MenuPreview';
-import { useReportTarget } from '@/hooks/useReportContent';
+import { useReportTarget } from '@/hooks/moderation/useReportContent';
 
 interface ReportTargetPreviewProps {
   postId: string;

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RestArea } from '@/api/generated';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { openPhotoViewer } from '@/components/posts/postNavigation';
-import { useRestAreaPhotos } from '@/hooks/useRestArea';
+import { useRestAreaPhotos } from '@/hooks/rest-areas/useRestArea';
 import { spacing } from '@/lib/theme';
 
 import { PhotoTile } from './PhotoTile';

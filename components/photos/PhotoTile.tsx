@@ -6,7 +6,7 @@ import type { RestAreaPhoto } from '@/api/generated';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PostThumbnail } from '@/components/posts/PostThumbnail';
-import { useRelativeTime } from '@/hooks/useClock';
+import { useRelativeTime } from '@/hooks/common/useClock';
 import { brandColors } from '@/lib/colors';
 import { radii, spacing } from '@/lib/theme';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/common/Dialog';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
-import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
-import { useOverlay } from '@/hooks/useOverlay';
-import { useToast } from '@/hooks/useToast';
+import { useOpenSystemSettings } from '@/hooks/common/useOpenSystemSettings';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import { useToast } from '@/hooks/common/useToast';
 import type { LocalPhoto, PhotoSource } from '@/services/types';
 
 interface PhotoPickerActions {

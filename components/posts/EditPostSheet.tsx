@@ -8,11 +8,11 @@ import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useDraft } from '@/hooks/useDraft';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useOverlay } from '@/hooks/useOverlay';
-import { usePostActions } from '@/hooks/usePostActions';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useDraft } from '@/hooks/common/useDraft';
+import { useErrorMessage } from '@/hooks/common/useErrorMessage';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import { usePostActions } from '@/hooks/posts/usePostActions';
 import { getTextError, TEXT_LIMITS, type TextLimits } from '@/lib/text';
 
 interface EditPostSheetProps {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Author } from '@/api/generated';
 import { Text } from '@/components/common/Text';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { formatAuthorName } from '@/lib/text';
 import { radii, spacing } from '@/lib/theme';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Post } from '@/api/generated';
 import { Chip, type ChipSize } from '@/components/common/Chip';
 import { ReportChip } from '@/components/status/ReportChip';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { getReportValue } from '@/lib/status';
 import { radii, spacing } from '@/lib/theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { spacing } from '@/lib/theme';
 
 interface PostCountProps {

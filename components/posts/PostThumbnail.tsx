@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { MediaImage } from '@/components/common/MediaImage';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { radii } from '@/lib/theme';
 
 interface PostThumbnailProps {

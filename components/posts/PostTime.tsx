@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/common/Text';
-import { useRelativeTime } from '@/hooks/useClock';
+import { useRelativeTime } from '@/hooks/common/useClock';
 
 interface PostTimeProps {
   createdAt: string;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { PhotoAlbum } from '@/hooks/useAlbumPhotos';
+import type { PhotoAlbum } from '@/hooks/photos/useAlbumPhotos';
 
 export function openThread(postId: string): void {
   router.navigate({ pathname: '/posts/[id]', params: { id: postId } });

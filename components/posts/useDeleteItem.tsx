@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/common/Dialog';
 import type { MenuItem } from '@/components/common/MenuSheet';
-import { useOverlay } from '@/hooks/useOverlay';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 /** Returns the function that builds a Delete item, which asks `question` before it calls `onDelete`. */
 export function useDeleteItem(question: string): (onDelete: () => void) => MenuItem {

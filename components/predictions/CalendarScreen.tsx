@@ -6,8 +6,8 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { useForecast } from '@/hooks/useForecast';
-import { useRestAreaLabels } from '@/hooks/useRestArea';
+import { useForecast } from '@/hooks/predictions/useForecast';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
 
 import { ChartSkeleton } from './ChartSkeleton';
 import { WEEK_HEIGHT } from './DayTile';

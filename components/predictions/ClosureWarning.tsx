@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
-import { useNowSelector } from '@/hooks/useClock';
-import { useForecast } from '@/hooks/useForecast';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { useForecast } from '@/hooks/predictions/useForecast';
 import { formatWeekday } from '@/lib/calendar';
 import { roundTime, isClosureLikely } from '@/lib/closureHistory';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ClosureHistory, Prediction } from '@/api/generated';
 import { Card } from '@/components/common/Card';
-import { useNowSelector } from '@/hooks/useClock';
+import { useNowSelector } from '@/hooks/common/useClock';
 import { formatCalendarDate, getJapanDate } from '@/lib/calendar';
 import { spacing } from '@/lib/theme';
 import { getJapanHour } from '@/lib/time';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { getDayOfMonth, type CalendarDate } from '@/lib/calendar';
 import type { Tone } from '@/lib/colors';
 import type { Level } from '@/lib/predictions';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/common/Text';
-import type { Forecast } from '@/hooks/useForecast';
+import type { Forecast } from '@/hooks/predictions/useForecast';
 
 import { DayCard } from './DayCard';
 import { MonthCard } from './MonthCard';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { levelColors } from '@/lib/colors';
 import { HOURS_PER_DAY, parseLevel } from '@/lib/predictions';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import type { CalendarDate, CalendarWeek } from '@/lib/calendar';
 import { radii, spacing } from '@/lib/theme';
 

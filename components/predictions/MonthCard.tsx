@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import type { Forecast } from '@/hooks/useForecast';
+import type { Forecast } from '@/hooks/predictions/useForecast';
 import { formatCalendarDate, formatWeekday, getMonthStart, type CalendarDate } from '@/lib/calendar';
 import { listForecastDates } from '@/lib/predictions';
 import { spacing } from '@/lib/theme';

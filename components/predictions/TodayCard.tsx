@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import type { RestArea } from '@/api/generated';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { useNowSelector } from '@/hooks/useClock';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useForecast } from '@/hooks/useForecast';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useForecast } from '@/hooks/predictions/useForecast';
 import { spacing } from '@/lib/theme';
 import { getJapanHour } from '@/lib/time';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '@/context/RuntimeContext';
-import { useIsPremium } from '@/hooks/usePremium';
+import { useIsPremium } from '@/hooks/premium/usePremium';
 import { spacing } from '@/lib/theme';
 
 /** Takes no space for a premium member, nor while the vendor has no ad. */

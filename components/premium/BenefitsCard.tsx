@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 const BENEFITS = [

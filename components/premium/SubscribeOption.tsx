@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { useSubscriptionOffer } from '@/hooks/usePremium';
+import { useSubscriptionOffer } from '@/hooks/premium/usePremium';
 import { radii, spacing } from '@/lib/theme';
 
 interface SubscribeOptionProps {

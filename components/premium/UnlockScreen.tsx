@@ -7,8 +7,8 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { PremiumContent } from './PremiumContent';
-import { useNavigateBack } from '@/hooks/useNavigateBack';
-import { useIsPremium } from '@/hooks/usePremium';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+import { useIsPremium } from '@/hooks/premium/usePremium';
 
 interface UnlockScreenProps {
   isFromCalendar: boolean;

@@ -12,7 +12,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
 import { useRuntime } from '@/context/RuntimeContext';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { radii, spacing } from '@/lib/theme';
 
 const AVATAR_SIZE = 104;

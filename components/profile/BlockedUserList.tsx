@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/components/lists/QueryList';
 import { UserCard } from '@/components/lists/UserCard';
-import { useBlockActions } from '@/hooks/useBlockActions';
-import { useBlockedUsers } from '@/hooks/useProfileLists';
+import { useBlockActions } from '@/hooks/moderation/useBlockActions';
+import { useBlockedUsers } from '@/hooks/profile/useProfileLists';
 
 export function BlockedUserList(): ReactElement {
   const { t } = useTranslation();

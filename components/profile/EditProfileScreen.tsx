@@ -5,8 +5,8 @@ import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ProfileForm } from './ProfileForm';
-import { useNavigateBack } from '@/hooks/useNavigateBack';
-import { useToast } from '@/hooks/useToast';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+import { useToast } from '@/hooks/common/useToast';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { Text } from '@/components/common/Text';
-import { useRequireMember } from '@/hooks/useRequireMember';
+import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { AppLogo } from '@/icons/AppLogo';
 import { spacing } from '@/lib/theme';
 

@@ -6,8 +6,8 @@ import { Button } from '@/components/common/Button';
 import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
 import { PostCard } from '@/components/posts/PostCard';
-import { usePostActions } from '@/hooks/usePostActions';
-import { usePostList } from '@/hooks/useProfileLists';
+import { usePostActions } from '@/hooks/posts/usePostActions';
+import { usePostList } from '@/hooks/profile/useProfileLists';
 
 export function HiddenPostList(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/RowGroup';
-import { useProfileCounts } from '@/hooks/useProfileLists';
+import { useProfileCounts } from '@/hooks/profile/useProfileLists';
 
 import { LinkRow } from './LinkRow';
 

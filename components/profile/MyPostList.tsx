@@ -7,7 +7,7 @@ import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
 import { PostCard } from '@/components/posts/PostCard';
 import { usePostMenu } from '@/components/posts/usePostMenu';
-import { usePostList } from '@/hooks/useProfileLists';
+import { usePostList } from '@/hooks/profile/useProfileLists';
 
 export function MyPostList(): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Text } from '@/components/common/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { useSaveProfile, type ProfileValues } from '@/hooks/useSaveProfile';
+import { useSaveProfile, type ProfileValues } from '@/hooks/profile/useSaveProfile';
 import { createTextSchema, TEXT_LIMITS } from '@/lib/text';
 
 import { AvatarField } from './AvatarField';

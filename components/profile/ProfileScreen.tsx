@@ -8,7 +8,7 @@ import { GuestCard } from './GuestCard';
 import { MemberRows } from './MemberRows';
 import { ProfileHeader } from './ProfileHeader';
 import { SettingsRows } from './SettingsRows';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/auth/useUser';
 
 export function ProfileScreen(): ReactElement {
   const user = useUser();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { MenuSheet } from '@/components/common/MenuSheet';
-import { useOverlay } from '@/hooks/useOverlay';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 interface SettingRowProps<Value extends string> {
   icon: IconName;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/RowGroup';
-import { useSetting } from '@/hooks/useSetting';
+import { useSetting } from '@/hooks/common/useSetting';
 
 import { LinkRow } from './LinkRow';
 import { SettingRow } from './SettingRow';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { RestAreaPhoto } from '@/api/generated';
 import { MediaImage } from '@/components/common/MediaImage';
 import { Text } from '@/components/common/Text';
-import { useNowSelector } from '@/hooks/useClock';
+import { useNowSelector } from '@/hooks/common/useClock';
 import { brandColors } from '@/lib/colors';
 import { formatShortAge } from '@/lib/time';
 

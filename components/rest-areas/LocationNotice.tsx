@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
-import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
-import type { RestAreaOrder } from '@/hooks/useRestAreaOrder';
+import { useOpenSystemSettings } from '@/hooks/common/useOpenSystemSettings';
+import type { RestAreaOrder } from '@/hooks/rest-areas/useRestAreaOrder';
 import { spacing } from '@/lib/theme';
 
 interface LocationNoticeProps {

@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { StatusChip } from '@/components/status/StatusChip';
-import { useRestAreaLabels } from '@/hooks/useRestArea';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
 import { formatDistance } from '@/lib/distance';
 import { spacing } from '@/lib/theme';
 

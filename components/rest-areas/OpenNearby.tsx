@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RestArea } from '@/api/generated';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { useOpenNearby } from '@/hooks/useOpenNearby';
+import { useOpenNearby } from '@/hooks/rest-areas/useOpenNearby';
 import { getDistanceKm } from '@/lib/distance';
 
 import { NearbyRow } from './NearbyRow';

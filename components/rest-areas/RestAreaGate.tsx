@@ -9,7 +9,7 @@ import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SkeletonList } from '@/components/common/SkeletonList';
-import { useRestAreas } from '@/hooks/useRestAreas';
+import { useRestAreas } from '@/hooks/rest-areas/useRestAreas';
 
 interface RestAreaGateProps {
   screen: ComponentType<{ restArea: RestArea }>;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { AdBanner } from '@/components/premium/AdBanner';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useRestAreaOrder } from '@/hooks/useRestAreaOrder';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useRestAreaOrder } from '@/hooks/rest-areas/useRestAreaOrder';
 
 import { RestAreaList } from './RestAreaList';
 import { SortButton } from './SortButton';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '@/components/common/HeaderButton';
 import type { IconName } from '@/components/common/Icon';
 import { MenuSheet } from '@/components/common/MenuSheet';
-import { useOverlay } from '@/hooks/useOverlay';
-import type { RestAreaOrder } from '@/hooks/useRestAreaOrder';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import type { RestAreaOrder } from '@/hooks/rest-areas/useRestAreaOrder';
 import { SORT_MODES, type SortMode } from '@/lib/restAreaOrder';
 
 const SORT_ICONS: Record<SortMode, IconName> = { featured: 'sparkles', distance: 'navigate', name: 'swap-vertical' };

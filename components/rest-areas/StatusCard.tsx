@@ -8,9 +8,9 @@ import { Divider } from '@/components/common/Divider';
 import { Text } from '@/components/common/Text';
 import { ClosureWarning } from '@/components/predictions/ClosureWarning';
 import { StatusChip } from '@/components/status/StatusChip';
-import { useNowSelector } from '@/hooks/useClock';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { useIsStatusExpired, useStatusSource } from '@/hooks/useRestArea';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { useIsNarrow } from '@/hooks/common/useIsNarrow';
+import { useIsStatusExpired, useStatusSource } from '@/hooks/rest-areas/useRestArea';
 import { spacing } from '@/lib/theme';
 import { formatRelativeTime } from '@/lib/time';
 

@@ -7,9 +7,9 @@ import { Button } from '@/components/common/Button';
 import { IconLine } from '@/components/common/IconLine';
 import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Text } from '@/components/common/Text';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useIsRestricted } from '@/hooks/useOwnRestriction';
-import { useStatusConfirmation } from '@/hooks/useStatusConfirmation';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
+import { useStatusConfirmation } from '@/hooks/rest-areas/useStatusConfirmation';
 import { spacing } from '@/lib/theme';
 
 interface StatusConfirmationProps {

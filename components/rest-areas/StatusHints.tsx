@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { IconLine } from '@/components/common/IconLine';
-import { useNowSelector } from '@/hooks/useClock';
-import { useCurrentHourLevel } from '@/hooks/useCurrentHourLevel';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { useCurrentHourLevel } from '@/hooks/predictions/useCurrentHourLevel';
 import { formatLevel } from '@/lib/predictions';
 import { getReportValue } from '@/lib/status';
 import { formatRelativeTime } from '@/lib/time';

@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { STATUS_APPEARANCE } from '@/components/status/statusAppearance';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/common/useTheme';
 import { levelColors } from '@/lib/colors';
 import { CONGESTION_LEVELS, type ReportValue } from '@/lib/status';
 import { spacing } from '@/lib/theme';

@@ -13,9 +13,9 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { TextField } from '@/components/common/TextField';
 import { DraftPhoto } from '@/components/photos/DraftPhoto';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
-import { useIsOffline } from '@/hooks/useConnection';
-import { useIsRestricted } from '@/hooks/useOwnRestriction';
-import { useStatusReportForm } from '@/hooks/useStatusReportForm';
+import { useIsOffline } from '@/hooks/common/useConnection';
+import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
+import { useStatusReportForm } from '@/hooks/status-report/useStatusReportForm';
 import { TEXT_LIMITS } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 

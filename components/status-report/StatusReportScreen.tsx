@@ -5,7 +5,7 @@ import type { RestArea } from '@/api/generated';
 import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
-import { useRestAreaLabels } from '@/hooks/useRestArea';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
 
 import { StatusReportForm } from './StatusReportForm';
 

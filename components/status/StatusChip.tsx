@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { Chip, type ChipSize } from '@/components/common/Chip';
-import { useIsStatusExpired } from '@/hooks/useRestArea';
+import { useIsStatusExpired } from '@/hooks/rest-areas/useRestArea';
 
 import { STATUS_APPEARANCE } from './statusAppearance';
 

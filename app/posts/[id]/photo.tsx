@@ -2,7 +2,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import type { PhotoAlbum } from '@/hooks/useAlbumPhotos';
+import type { PhotoAlbum } from '@/hooks/photos/useAlbumPhotos';
 
 export default function PhotoRoute(): ReactElement {
   const { id, ...album } = useLocalSearchParams<{ id: string } & Partial<PhotoAlbum>>();

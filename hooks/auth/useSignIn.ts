@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { NetworkError } from '@/api/errors';
+import { useRuntime } from '@/context/RuntimeContext';
+import type { GoogleSignInResult } from '@/services/types';
+import { resolveLanguage } from '@/stores/settingsStore';
+
+import { useErrorMessage } from '@/hooks/common/useErrorMessage';
+import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+
+type SignInOutcome = 'newMember' | 'returningMember' | 'cancelled' | 'refused';
+
+interface SignInFlow {
+  isSigningIn: boolean;
+  /** Why the last attempt left the user a guest. */
+  failureMessage: string | null;
+  signIn: () => void;
+}
+
+/** Leaves the sign-in screens, and resumes what the guest was doing. */
+export function useFinishSignIn(): () => void {
+  const { sessionStore } = useRuntime();
+  const navigateBack = useNavigateBack();
+  return () => {
+    const { pendingAction } = sessionStore.getState();
+    sessionStore.setState({ pendingAction: null });
+    navigateBack();
+    pendingAction?.();
+  };
+}
+
+export function useSignIn(): SignInFlow {
+  const { t } = useTranslation();
+  const { services, sessionActions, settingsStore } = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  const finishSignIn = useFinishSignIn();
+
+  async function requestIdToken(): Promise<GoogleSignInResult> {
+    try {
+      return await services.googleSignIn.signIn();
+    } catch (error) {
+      throw new NetworkError(`Google sign-in failed: ${String(error)}`);
+    }
+  }
+
+  const mutation = useExclusiveMutation({
+    async mutationFn(): Promise<SignInOutcome> {
+      const result = await requestIdToken();
+      if (result.type !== 'success') return result.type;
+      const { isNew } = await sessionActions.signIn(result.idToken, resolveLanguage(settingsStore.getState().language));
+      return isNew ? 'newMember' : 'returningMember';
+    },
+  });
+
+  function handleOutcome(result: SignInOutcome): void {
+    if (result === 'newMember') router.replace('/profile-setup');
+    if (result === 'returningMember') finishSignIn();
+  }
+
+  function getFailureMessage(): string | null {
+    const { data: outcome, error } = mutation;
+    if (error) return getErrorMessage(error);
+    return outcome === 'cancelled' || outcome === 'refused' ? t(`auth.${outcome}`) : null;
+  }
+
+  return {
+    isSigningIn: mutation.isPending,
+    failureMessage: getFailureMessage(),
+    signIn: () => mutation.mutate(undefined, { onSuccess: handleOutcome }),
+  };
+}
