@@ -47,6 +47,15 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-empty': 'error',
+      curly: ['error', 'multi-line'],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          named: { import: true, types: 'types-last' },
+        },
+      ],
     },
   },
   {

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { WelcomeGate } from '@/components/auth/WelcomeGate';
 import { OverlayHost } from '@/components/common/OverlayHost';
 import { ToastHost } from '@/components/common/ToastHost';
-import { useAppEffects } from '@/hooks/useAppEffects';
 import { useTheme } from '@/hooks/common/useTheme';
+import { useAppEffects } from '@/hooks/useAppEffects';
 
 export { CrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
 

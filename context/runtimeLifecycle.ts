@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import type { Unsubscribe } from '@/services/types';
 import { SECOND_MS } from '@/lib/time';
+import type { Unsubscribe } from '@/services/types';
 import { EMPTY_FILTERS } from '@/stores/filterStore';
 import { subscribeToUserId } from '@/stores/sessionStore';
 

@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { deviceLocation } from '@/services/location';
-import { NativeTimePicker } from '@/services/time-picker/NativeTimePicker';
 import { devicePhotoPicker } from '@/services/photos/devicePhotoPicker';
+import { NativeTimePicker } from '@/services/time-picker/NativeTimePicker';
 import { secureTokenStorage } from '@/services/tokenStorage';
 import type { AppServices } from '@/services/types';
 

@@ -3,10 +3,10 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 
 import { useLanguageSync } from '@/hooks/alerts/useLanguageSync';
-import { usePremiumSync } from '@/hooks/premium/usePremiumSync';
 import { usePushAlerts } from '@/hooks/alerts/usePushAlerts';
 import { useSessionRejectionNotice } from '@/hooks/auth/useSessionRejectionNotice';
 import { useTheme } from '@/hooks/common/useTheme';
+import { usePremiumSync } from '@/hooks/premium/usePremiumSync';
 
 /** The effects that run for as long as the app does, whichever screen is open. */
 export function useAppEffects(): void {

@@ -4,19 +4,17 @@ import { Platform } from 'react-native';
 import { createSentryCrashReporter } from './crashReporter';
 import { createGoogleSignIn } from './googleSignIn';
 import { deviceLocation } from './location';
-import { NativeTimePicker } from './time-picker/NativeTimePicker';
 import { devicePhotoPicker } from './photos/devicePhotoPicker';
 import { devicePushGateway } from './pushGateway';
 import { deviceSystemSettings } from './systemSettings';
+import { NativeTimePicker } from './time-picker/NativeTimePicker';
 import { secureTokenStorage } from './tokenStorage';
 import type { AppServices } from './types';
 import { unavailableBannerAds, unavailableBilling, unavailableRewardAds } from './unavailableVendors';
 
 // The bundler inlines only a literal `process.env.EXPO_PUBLIC_*` expression, so the caller passes the value.
 function requireSetting(name: string, value: string | undefined): string {
-  if (!value) {
-    throw new Error(`${name} is not set. See .env.example.`);
-  }
+  if (!value) throw new Error(`${name} is not set. See .env.example.`);
   return value;
 }
 

@@ -24,9 +24,7 @@ async function exchangeCode(request: AuthRequest, code: string): Promise<GoogleS
     );
     return idToken ? { type: 'success', idToken } : { type: 'refused' };
   } catch (error) {
-    if (error instanceof TokenError) {
-      return { type: 'refused' };
-    }
+    if (error instanceof TokenError) return { type: 'refused' };
     throw error;
   }
 }

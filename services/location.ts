@@ -20,9 +20,7 @@ export const deviceLocation: LocationProvider = {
     const permission = canPrompt
       ? await Location.requestForegroundPermissionsAsync()
       : await Location.getForegroundPermissionsAsync();
-    if (!permission.granted) {
-      return { type: 'denied' };
-    }
+    if (!permission.granted) return { type: 'denied' };
     const position =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await getCurrentPosition(canPrompt));

@@ -11,9 +11,7 @@ function getPermissionState({
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PermissionState {
-  if (status === Notifications.PermissionStatus.GRANTED) {
-    return 'granted';
-  }
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
   // Android 13 and later report `denied` before the first prompt, too.
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }

@@ -38,8 +38,9 @@ beforeEach(() => AsyncStorage.clear());
 /** The app's real stores, without a connection. An API method that the test has not stubbed fails as unreachable. */
 export function createTestRuntime({ user, restAreas, services, isOffline = false }: TestRuntimeOptions = {}): Runtime {
   const runtime = createRuntime(createFakeServices(services));
-  for (const method of API_METHODS)
+  for (const method of API_METHODS) {
     stubApiError(runtime, method as ApiMethod, new NetworkError(`${method} is not stubbed`));
+  }
   runtime.queryClient.setDefaultOptions({
     queries: { ...runtime.queryClient.getDefaultOptions().queries, gcTime: Infinity },
     mutations: { ...runtime.queryClient.getDefaultOptions().mutations, gcTime: Infinity },

@@ -12,8 +12,8 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useSaveRestArea } from '@/hooks/admin/useRestAreaRecords';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useToast } from '@/hooks/common/useToast';
 
 import { createRestAreaSchema, parseValues, type RestAreaTextField, type RestAreaValues } from './restAreaValues';

@@ -9,8 +9,8 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
-import { useOverlay } from '@/hooks/common/useOverlay';
 import { useRestrictionEndFormatter } from '@/hooks/admin/useRestrictions';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 /** Null is permanent. */
 const DURATIONS_DAYS = [1, 7, 30, null] as const;

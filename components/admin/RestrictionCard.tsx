@@ -5,8 +5,8 @@ import type { Restriction } from '@/api/generated';
 import { Dialog } from '@/components/common/Dialog';
 import { UserCard } from '@/components/lists/UserCard';
 import { useModerationActions } from '@/hooks/admin/useModerationActions';
-import { useOverlay } from '@/hooks/common/useOverlay';
 import { useRestrictionEndFormatter } from '@/hooks/admin/useRestrictions';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 interface RestrictionCardProps {
   restriction: Restriction;

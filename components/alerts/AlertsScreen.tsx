@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertSettings } from './AlertSettings';
 import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { useFollows } from '@/hooks/alerts/useFollows';
+import { AlertSettings } from './AlertSettings';
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();

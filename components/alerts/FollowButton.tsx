@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { HeaderButton } from '@/components/common/HeaderButton';
-import { useIsOffline } from '@/hooks/common/useConnection';
 import { useFollowToggle } from '@/hooks/alerts/useFollowToggle';
+import { useIsOffline } from '@/hooks/common/useConnection';
 
 interface FollowButtonProps {
   restArea: RestArea;

@@ -14,8 +14,8 @@ import { Touchable } from '@/components/common/Touchable';
 import { StatusChip } from '@/components/status/StatusChip';
 import type { FollowSettings } from '@/hooks/alerts/useFollows';
 import { useFollowToggle } from '@/hooks/alerts/useFollowToggle';
-import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
 import { useTheme } from '@/hooks/common/useTheme';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 const TOGGLE_NAMES = ['notifyFull', 'notifyOpen'] as const;

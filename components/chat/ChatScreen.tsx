@@ -6,8 +6,8 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { StatusChip } from '@/components/status/StatusChip';
 import type { OutgoingMessage } from '@/hooks/chat/useComposer';
-import { useRestAreaLabels, useStatusSource } from '@/hooks/rest-areas/useRestArea';
 import { useSendMessage } from '@/hooks/chat/useSendMessage';
+import { useRestAreaLabels, useStatusSource } from '@/hooks/rest-areas/useRestArea';
 import { TEXT_LIMITS } from '@/lib/text';
 import { MAX_HEADER_FONT_SCALE } from '@/lib/theme';
 

@@ -8,8 +8,8 @@ import { MenuPreview } from '@/components/posts/MenuPreview';
 import { PostTime } from '@/components/posts/PostTime';
 import { useDeleteItem } from '@/components/posts/useDeleteItem';
 import { useModerationItems } from '@/components/posts/useModerationItems';
-import { useOverlay } from '@/hooks/common/useOverlay';
 import { useUser } from '@/hooks/auth/useUser';
+import { useOverlay } from '@/hooks/common/useOverlay';
 
 interface CommentRowProps {
   comment: Comment;

@@ -11,8 +11,8 @@ import { MessageSkeletons } from '@/components/chat/MessageSkeletons';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Notice } from '@/components/common/Notice';
-import { useComments } from '@/hooks/comments/useComments';
 import type { OutgoingMessage } from '@/hooks/chat/useComposer';
+import { useComments } from '@/hooks/comments/useComments';
 import { TEXT_LIMITS } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 

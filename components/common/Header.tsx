@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
-import { brandColors } from '@/lib/colors';
 import { createThemedStyles } from '@/hooks/common/useTheme';
+import { brandColors } from '@/lib/colors';
 import { MAX_HEADER_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';

@@ -7,12 +7,12 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Text } from '@/components/common/Text';
-import { ContactCard } from './ContactCard';
-import { CreditsCard } from './CreditsCard';
-import { SectionCard } from './SectionCard';
 import { useRuntime } from '@/context/RuntimeContext';
 import { AppLogo } from '@/icons/AppLogo';
 import { spacing } from '@/lib/theme';
+import { ContactCard } from './ContactCard';
+import { CreditsCard } from './CreditsCard';
+import { SectionCard } from './SectionCard';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { useRuntime } from '@/context/RuntimeContext';
-import { useToast } from '@/hooks/common/useToast';
 import { useUser } from '@/hooks/auth/useUser';
+import { useToast } from '@/hooks/common/useToast';
 
 import { SectionCard } from './SectionCard';
 

@@ -12,15 +12,15 @@ import { Text } from '@/components/common/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useFormSubmission } from '@/components/forms/useFormSubmission';
-import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
-import { useReportContent } from '@/hooks/moderation/useReportContent';
+import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useToast } from '@/hooks/common/useToast';
+import { useReportContent } from '@/hooks/moderation/useReportContent';
 import { createTextSchema, TEXT_LIMITS } from '@/lib/text';
 
 import { ReasonField } from './ReasonField';
-import { ReportTargetPreview } from './ReportTargetPreview';
 import { REPORT_REASONS } from './reportReasons';
+import { ReportTargetPreview } from './ReportTargetPreview';
 
 type ReportValues = Required<NewReport>;
 

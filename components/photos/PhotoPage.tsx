@@ -9,9 +9,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { MediaImage } from '@/components/common/MediaImage';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import type { AlbumPhoto } from '@/hooks/photos/useAlbumPhotos';
 import { useRelativeTime } from '@/hooks/common/useClock';
 import { useMediaSource } from '@/hooks/common/useMediaSource';
+import type { AlbumPhoto } from '@/hooks/photos/useAlbumPhotos';
 import { brandColors } from '@/lib/colors';
 import { radii, spacing } from '@/lib/theme';
 

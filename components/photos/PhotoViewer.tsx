@@ -9,8 +9,8 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Skeleton } from '@/components/common/Skeleton';
 import { openThread } from '@/components/posts/postNavigation';
-import { useAlbumPhotos, type PhotoAlbum } from '@/hooks/photos/useAlbumPhotos';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+import { useAlbumPhotos, type PhotoAlbum } from '@/hooks/photos/useAlbumPhotos';
 import { usePostRequest } from '@/hooks/posts/usePost';
 import { radii } from '@/lib/theme';
 

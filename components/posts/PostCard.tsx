@@ -6,8 +6,8 @@ import type { Post } from '@/api/generated';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useRestAreaName } from '@/hooks/rest-areas/useRestArea';
 import { useUser } from '@/hooks/auth/useUser';
+import { useRestAreaName } from '@/hooks/rest-areas/useRestArea';
 import { formatAuthorName } from '@/lib/text';
 import { spacing } from '@/lib/theme';
 

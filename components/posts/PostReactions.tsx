@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Post } from '@/api/generated';
 import { Touchable } from '@/components/common/Touchable';
+import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { useLikeState } from '@/hooks/posts/usePost';
 import { usePostActions } from '@/hooks/posts/usePostActions';
-import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 import { PostCount } from './PostCount';

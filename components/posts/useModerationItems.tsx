@@ -6,9 +6,9 @@ import { useAdminItems } from '@/components/admin/useAdminItems';
 import { Dialog } from '@/components/common/Dialog';
 import type { MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
-import { useBlockActions } from '@/hooks/moderation/useBlockActions';
-import { useOverlay } from '@/hooks/common/useOverlay';
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
+import { useOverlay } from '@/hooks/common/useOverlay';
+import { useBlockActions } from '@/hooks/moderation/useBlockActions';
 
 interface ModerationTarget {
   author: Author | null;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Post } from '@/api/generated';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { useOverlay } from '@/hooks/common/useOverlay';
 import { usePostActions } from '@/hooks/posts/usePostActions';
-import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { getReportValue } from '@/lib/status';
 import { getLikeState } from '@/stores/postStore';
 

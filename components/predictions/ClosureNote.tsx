@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { useNowSelector } from '@/hooks/common/useClock';
 import { useTheme } from '@/hooks/common/useTheme';
 import { formatWeekday, type CalendarDate } from '@/lib/calendar';
-import { roundTime, isClosureWeekdayRelevant } from '@/lib/closureHistory';
+import { isClosureWeekdayRelevant, roundTime } from '@/lib/closureHistory';
 import { spacing } from '@/lib/theme';
 
 interface ClosureNoteProps {

@@ -5,7 +5,7 @@ import { Notice } from '@/components/common/Notice';
 import { useNowSelector } from '@/hooks/common/useClock';
 import { useForecast } from '@/hooks/predictions/useForecast';
 import { formatWeekday } from '@/lib/calendar';
-import { roundTime, isClosureLikely } from '@/lib/closureHistory';
+import { isClosureLikely, roundTime } from '@/lib/closureHistory';
 
 interface ClosureWarningProps {
   restAreaId: string;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import type { Forecast } from '@/hooks/predictions/useForecast';
 import { useTheme } from '@/hooks/common/useTheme';
+import type { Forecast } from '@/hooks/predictions/useForecast';
 import {
   formatCalendarDate,
   getDayOfMonth,

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { useUser } from '@/hooks/auth/useUser';
 import { useIsOffline } from '@/hooks/common/useConnection';
 import { useSubscriptionOffer } from '@/hooks/premium/usePremium';
 import { usePremiumActions, type PremiumAction } from '@/hooks/premium/usePremiumActions';
-import { useUser } from '@/hooks/auth/useUser';
 
 import { BenefitsCard } from './BenefitsCard';
 import { PremiumStatusCard } from './PremiumStatusCard';

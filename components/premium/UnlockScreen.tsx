@@ -6,9 +6,9 @@ import { Footer } from '@/components/common/Footer';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { PremiumContent } from './PremiumContent';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useIsPremium } from '@/hooks/premium/usePremium';
+import { PremiumContent } from './PremiumContent';
 
 interface UnlockScreenProps {
   isFromCalendar: boolean;

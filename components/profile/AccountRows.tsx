@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/common/Dialog';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
-import { useAccountActions } from '@/hooks/profile/useAccountActions';
 import { useOverlay } from '@/hooks/common/useOverlay';
+import { useAccountActions } from '@/hooks/profile/useAccountActions';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 

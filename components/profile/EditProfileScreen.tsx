@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
-import { ProfileForm } from './ProfileForm';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useToast } from '@/hooks/common/useToast';
+import { ProfileForm } from './ProfileForm';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { useUser } from '@/hooks/auth/useUser';
 import { AccountRows } from './AccountRows';
 import { GuestCard } from './GuestCard';
 import { MemberRows } from './MemberRows';
 import { ProfileHeader } from './ProfileHeader';
 import { SettingsRows } from './SettingsRows';
-import { useUser } from '@/hooks/auth/useUser';
 
 export function ProfileScreen(): ReactElement {
   const user = useUser();

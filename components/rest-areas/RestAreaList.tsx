@@ -7,10 +7,10 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SkeletonList } from '@/components/common/SkeletonList';
+import { useTheme } from '@/hooks/common/useTheme';
 import { useRefreshRestAreas } from '@/hooks/rest-areas/useRefreshRestAreas';
 import type { RestAreaOrder } from '@/hooks/rest-areas/useRestAreaOrder';
 import { useRestAreas } from '@/hooks/rest-areas/useRestAreas';
-import { useTheme } from '@/hooks/common/useTheme';
 import { getDistanceKm } from '@/lib/distance';
 import { spacing } from '@/lib/theme';
 

@@ -14,11 +14,11 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { TodayCard } from '@/components/predictions/TodayCard';
-import { useOpenLink } from '@/hooks/common/useOpenLink';
-import { useRefreshRestAreas } from '@/hooks/rest-areas/useRefreshRestAreas';
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
-import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
+import { useOpenLink } from '@/hooks/common/useOpenLink';
 import { useTheme } from '@/hooks/common/useTheme';
+import { useRefreshRestAreas } from '@/hooks/rest-areas/useRefreshRestAreas';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
 
 import { OpenNearby } from './OpenNearby';
 import { RestAreaActions } from './RestAreaActions';

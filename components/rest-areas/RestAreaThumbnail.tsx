@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { RestArea } from '@/api/generated';
 import { Text } from '@/components/common/Text';
-import { useRestAreaPhotos } from '@/hooks/rest-areas/useRestArea';
 import { createThemedStyles } from '@/hooks/common/useTheme';
+import { useRestAreaPhotos } from '@/hooks/rest-areas/useRestArea';
 import { radii } from '@/lib/theme';
 import { LatestPhoto } from './LatestPhoto';
 

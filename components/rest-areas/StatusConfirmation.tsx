@@ -7,8 +7,8 @@ import { Button } from '@/components/common/Button';
 import { IconLine } from '@/components/common/IconLine';
 import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Text } from '@/components/common/Text';
-import { useIsOffline } from '@/hooks/common/useConnection';
 import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
+import { useIsOffline } from '@/hooks/common/useConnection';
 import { useStatusConfirmation } from '@/hooks/rest-areas/useStatusConfirmation';
 import { spacing } from '@/lib/theme';
 
@@ -31,8 +31,9 @@ export function StatusConfirmation({
   const { remainingCooldown, isConfirming, confirmStatus } = useStatusConfirmation(restAreaId, supportingReport);
 
   if (isRestricted) return <RestrictionNotice />;
-  if (remainingCooldown !== null)
+  if (remainingCooldown !== null) {
     return <IconLine icon="heart">{t('restAreas.confirm.cooldown', { wait: remainingCooldown })}</IconLine>;
+  }
   return (
     <View style={styles.row}>
       <Text weight="semibold">{t(`restAreas.confirm.question.${status}`)}</Text>

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactElement, useState } from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 
 import { colorsByScheme } from '@/lib/colors';
 import { FONT_FAMILY, fontSizes, fontWeights, radii, spacing } from '@/lib/theme';

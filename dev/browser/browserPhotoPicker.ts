@@ -1,4 +1,4 @@
-import { type JpegStore, pickJpeg } from '@/services/photos/pickJpeg';
+import { pickJpeg, type JpegStore } from '@/services/photos/pickJpeg';
 import type { PhotoPicker } from '@/services/types';
 
 async function fetchBlob(uri: string): Promise<Blob> {

@@ -29,9 +29,7 @@ export function presentSheet<Result>(
 export function SheetHost(): ReactElement | null {
   const sheets = useSheetStack();
   const sheet = sheets.at(-1);
-  if (!sheet) {
-    return null;
-  }
+  if (!sheet) return null;
   const content = (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <Fragment key={sheets.length}>{sheet.element}</Fragment>

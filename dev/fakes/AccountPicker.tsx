@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { GoogleSignInResult } from '@/services/types';
 import { ActionRow } from '../components/ActionRow';
 import { InputRow } from '../components/InputRow';

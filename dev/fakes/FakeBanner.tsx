@@ -2,16 +2,14 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { useSystemColors, AD_COLORS } from '../components/useSystemColors';
+import { AD_COLORS, useSystemColors } from '../components/useSystemColors';
 import { useDevSettings } from '../devSettings';
 import { fakeSystemSettings } from './fakeSystemSettings';
 
 export function FakeBanner(): ReactElement | null {
   const colors = useSystemColors();
   const hasAd = useDevSettings((settings) => settings.hasAdVendor && settings.hasBannerAd);
-  if (!hasAd) {
-    return null;
-  }
+  if (!hasAd) return null;
   return (
     <Pressable
       role="button"

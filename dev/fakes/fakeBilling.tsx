@@ -36,9 +36,7 @@ export const fakeBilling: Billing = {
     return (await loadDevSettings()).isStoreAvailable ? { formattedPrice: FORMATTED_PRICE } : null;
   },
   async purchase() {
-    if (!(await loadDevSettings()).isStoreAvailable) {
-      return { type: 'unavailable' };
-    }
+    if (!(await loadDevSettings()).isStoreAvailable) return { type: 'unavailable' };
     const result = await presentStoreSheet();
     if (result.type === 'purchased') {
       useDevSettings.setState({ receipt: result.receipt });
@@ -47,9 +45,7 @@ export const fakeBilling: Billing = {
   },
   async restore() {
     const { isStoreAvailable, receipt } = await loadDevSettings();
-    if (!isStoreAvailable) {
-      return { type: 'unavailable' };
-    }
+    if (!isStoreAvailable) return { type: 'unavailable' };
     return receipt ? { type: 'restored', receipt } : { type: 'notFound' };
   },
 };

@@ -47,9 +47,7 @@ async function fetchPushes(apiUrl: string): Promise<RecordedPush[]> {
   try {
     return (await axios.get<{ pushes: RecordedPush[] }>(`${apiUrl}/dev/pushes`)).data.pushes;
   } catch (error) {
-    if (isAxiosError(error) && !error.response) {
-      return [];
-    }
+    if (isAxiosError(error) && !error.response) return [];
     throw error;
   }
 }
@@ -60,15 +58,11 @@ export function createFakePushGateway(apiUrl: string): PushGateway {
 
   async function deliverNewPushes(): Promise<void> {
     const { pushToken } = await loadDevSettings();
-    if (pushToken === null) {
-      return;
-    }
+    if (pushToken === null) return;
     const pushes = (await fetchPushes(apiUrl)).filter((push) => push.token === pushToken);
     const { deliveredPushKeys, pushPermission } = useDevSettings.getState();
     const newPushes = pushes.filter((push) => !deliveredPushKeys.includes(getPushKey(push)));
-    if (newPushes.length === 0) {
-      return;
-    }
+    if (newPushes.length === 0) return;
     useDevSettings.setState({ deliveredPushKeys: pushes.map(getPushKey) });
     if (pushPermission === 'granted') {
       for (const { title, body, restAreaId } of newPushes) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { countUnlockedDays, CALENDAR_PATH } from '../support/calendar';
+import { CALENDAR_PATH, countUnlockedDays } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
 
 const TODAY_BUTTON = { name: /^Today, / };

@@ -1,6 +1,6 @@
 import { CHAT_PATH, chooseMenuItem, getMessage, getMessageInput } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { reportUntilUnderReview, createFalseClosure, FALSE_CLOSURE } from '../support/moderation';
+import { createFalseClosure, FALSE_CLOSURE, reportUntilUnderReview } from '../support/moderation';
 import type { ServerClient } from '../support/serverClient';
 
 async function deactivateDaikoku(server: ServerClient) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { CHAT_PATH, chooseMenuItem, getMessage, listServerPosts } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { pressAndConfirm, reportUntilUnderReview, createFalseClosure, FALSE_CLOSURE } from '../support/moderation';
+import { createFalseClosure, FALSE_CLOSURE, pressAndConfirm, reportUntilUnderReview } from '../support/moderation';
 
 test('one report hides the post for the reporter and shows its note in the queue', async ({ server, openPhone }) => {
   await createFalseClosure(server);

@@ -26,8 +26,9 @@ async function sendPhotoAndReadMetadata(phone: Phone, server: ServerClient, cont
 
 async function openViewerOfTwoPhotos(page: Page, server: ServerClient) {
   const member = await server.signIn('Kenta');
-  for (const text of ['First', 'Second'])
+  for (const text of ['First', 'Second']) {
     await member.createChatPost('daikoku', { text, photoUrl: await member.uploadPhoto() });
+  }
   await page
     .getByRole('button', { name: /^Open photo/ })
     .nth(1)

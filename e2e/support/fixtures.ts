@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 import { createServerClient, type ServerClient } from './serverClient';

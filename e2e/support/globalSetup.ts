@@ -22,9 +22,7 @@ async function exportPreview(outputDirectory: string) {
 /** Exports and serves the browser preview, unless E2E_APP_URL names a running one. Returns the teardown. */
 export default async function setUpRun() {
   await checkPrerequisites();
-  if (process.env.E2E_APP_URL) {
-    return;
-  }
+  if (process.env.E2E_APP_URL) return;
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'aiteru-preview-'));
   await exportPreview(outputDirectory);

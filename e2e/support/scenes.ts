@@ -4,10 +4,10 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { REPOSITORY_DIRECTORY } from '@/dev/scripts/checkPrerequisites';
-import { type ColorScheme, colorsByScheme } from '@/lib/colors';
+import { colorsByScheme, type ColorScheme } from '@/lib/colors';
 import { createI18n, type Language } from '@/lib/i18n';
 
-import { expect, type OpenPhone, test } from './fixtures';
+import { expect, test, type OpenPhone } from './fixtures';
 import { SCREEN_SIZES } from './phone';
 import type { ServerClient } from './serverClient';
 
@@ -52,9 +52,7 @@ async function saveStableScreenshot(page: Page, filePath: string) {
   let previousImage: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
     const image = await page.screenshot({ path: filePath, animations: 'disabled' });
-    if (previousImage?.equals(image)) {
-      return;
-    }
+    if (previousImage?.equals(image)) return;
     previousImage = image;
   }
 }

@@ -37,9 +37,7 @@ export async function startServerProcess({ hasSampleData }: { hasSampleData: boo
 
   async function getState() {
     const response = await fetch(`${url}/health`).catch(() => null);
-    if (response?.ok) {
-      return 'healthy';
-    }
+    if (response?.ok) return 'healthy';
     return child.exitCode === null ? 'starting' : 'exited';
   }
 

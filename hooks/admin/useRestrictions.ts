@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Restriction } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { formatDateTime } from '@/lib/time';
 import { useListQuery, type ListQuery } from '@/hooks/common/useListQuery';
+import { formatDateTime } from '@/lib/time';
 
 export function useRestrictions(): ListQuery<Restriction> {
   const { api } = useRuntime();

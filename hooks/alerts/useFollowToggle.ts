@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { FollowUpdate, RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 
-import { useFollows } from './useFollows';
-import { useOpenSystemSettings } from '@/hooks/common/useOpenSystemSettings';
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
-import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
+import { useOpenSystemSettings } from '@/hooks/common/useOpenSystemSettings';
 import { useToast } from '@/hooks/common/useToast';
+import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
+import { useFollows } from './useFollows';
 
 interface FollowToggle {
   isFollowing: boolean;

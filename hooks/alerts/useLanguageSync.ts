@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/context/RuntimeContext';
-import { resolveLanguage } from '@/stores/settingsStore';
-import { useIsOnline } from '@/hooks/common/useConnection';
 import { useUser } from '@/hooks/auth/useUser';
+import { useIsOnline } from '@/hooks/common/useConnection';
+import { resolveLanguage } from '@/stores/settingsStore';
 
 /** Alerts are written in the language that the server has stored for the member. */
 export function useLanguageSync(): void {

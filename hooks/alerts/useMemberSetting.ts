@@ -1,7 +1,7 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useToast } from '@/hooks/common/useToast';
 import { useUser } from '@/hooks/auth/useUser';
+import { useToast } from '@/hooks/common/useToast';
 
 interface MemberSettingOptions<Data, Change, Result> {
   name: string;

@@ -18,8 +18,9 @@ export function usePushProblem(): PushProblem | null {
   const isOffline = useIsOffline();
 
   if (permission === 'denied') return { type: 'denied', resolveProblem: openSystemSettings };
-  if (permission === 'undetermined')
+  if (permission === 'undetermined') {
     return { type: 'undetermined', resolveProblem: () => runInBackground(requestPermission()) };
+  }
   // The next connection repeats the registration.
   if (!hasRegistrationFailed || isOffline) return null;
   return { type: 'unregistered', resolveProblem: () => runInBackground(syncPushToken()) };

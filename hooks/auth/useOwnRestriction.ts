@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useNowSelector } from '@/hooks/common/useClock';
 import { formatRestriction } from '@/lib/restriction';
 import { getAgeMs } from '@/lib/time';
-import { useNowSelector } from '@/hooks/common/useClock';
 import { useUser } from './useUser';
 
 /** Null unless the signed-in member is restricted now. */

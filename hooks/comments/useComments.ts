@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import type { Comment, ContentFilters, Post } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 
+import { useUser } from '@/hooks/auth/useUser';
 import type { OutgoingMessage } from '@/hooks/chat/useComposer';
 import { useToast } from '@/hooks/common/useToast';
-import { useUser } from '@/hooks/auth/useUser';
 
 interface CommentThread {
   /** Oldest first. */

@@ -4,8 +4,8 @@ import { useRuntime } from '@/context/RuntimeContext';
 import { hasPremium } from '@/lib/premium';
 import type { SubscriptionOffer } from '@/services/types';
 
-import { useNowSelector } from '@/hooks/common/useClock';
 import { useUser } from '@/hooks/auth/useUser';
+import { useNowSelector } from '@/hooks/common/useClock';
 
 /** Turns false when a pass runs out, without a request. */
 export function useIsPremium(): boolean {

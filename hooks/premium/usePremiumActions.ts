@@ -8,10 +8,10 @@ import { formatDuration } from '@/lib/time';
 import { isClaimRefusal, type PremiumClaim } from '@/stores/purchaseStore';
 import type { Toast } from '@/stores/toastStore';
 
-import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
-import { useToast } from '@/hooks/common/useToast';
 import { useUser } from '@/hooks/auth/useUser';
+import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
+import { useToast } from '@/hooks/common/useToast';
 
 export type PremiumAction = 'subscribe' | 'restore' | 'watchAd' | 'confirm';
 
@@ -55,8 +55,9 @@ export function usePremiumActions(): PremiumActions {
 
   async function buySubscription(user: User): Promise<Toast | null> {
     const result = await billing.purchase();
-    if (result.type === 'purchased')
+    if (result.type === 'purchased') {
       return submitClaim({ userId: user.id, type: 'subscription', proof: result.receipt });
+    }
     return { type: result.type === 'cancelled' ? 'info' : 'error', message: t(`premium.purchase.${result.type}`) };
   }
 
@@ -75,8 +76,9 @@ export function usePremiumActions(): PremiumActions {
     if (!(await rewardAds.load(user.id))) return { type: 'error', message: t('premium.ad.noAd') };
 
     const result = await rewardAds.show();
-    if (result.type === 'rewarded')
+    if (result.type === 'rewarded') {
       return submitClaim({ userId: user.id, type: 'rewardPass', proof: result.rewardToken });
+    }
     return { type: result.type === 'cancelled' ? 'info' : 'error', message: t(`premium.ad.${result.type}`) };
   }
 

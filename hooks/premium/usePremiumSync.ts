@@ -6,8 +6,8 @@ import { SECOND_MS } from '@/lib/time';
 import { isClaimRefusal } from '@/stores/purchaseStore';
 
 import { useIsOnline } from '@/hooks/common/useConnection';
-import { useIsPremium } from './usePremium';
 import { useToast } from '@/hooks/common/useToast';
+import { useIsPremium } from './usePremium';
 
 /** A claim can also fail while the socket stays connected, as when the store's verification is down. */
 const CLAIM_RETRY_INTERVAL_MS = 30 * SECOND_MS;

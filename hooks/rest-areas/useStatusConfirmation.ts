@@ -5,10 +5,10 @@ import { useRef } from 'react';
 import type { StatusReport } from '@/api/generated';
 import { getReportValue, type ReportValue } from '@/lib/status';
 
-import { usePostStatus } from '@/hooks/status-report/usePostStatus';
-import { useReportCooldown } from '@/hooks/status-report/useReportCooldown';
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { useToast } from '@/hooks/common/useToast';
+import { usePostStatus } from '@/hooks/status-report/usePostStatus';
+import { useReportCooldown } from '@/hooks/status-report/useReportCooldown';
 
 interface StatusConfirmation {
   /** The remaining wait after the member's own report, such as "9 min", or null when there is none. */

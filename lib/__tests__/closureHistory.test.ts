@@ -1,4 +1,4 @@
-import { roundTime, isClosureLikely, isClosureWeekdayRelevant } from '../closureHistory';
+import { isClosureLikely, isClosureWeekdayRelevant, roundTime } from '../closureHistory';
 
 it.each([
   ['20:32', '20:30'],

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { LocalPhoto, PhotoPicker } from '../types';
-import { type JpegStore, pickJpeg } from './pickJpeg';
+import { pickJpeg, type JpegStore } from './pickJpeg';
 
 // The system may empty the cache directory at any time, and a draft has to keep its photo.
 function getDraftDirectory(): Directory {
@@ -30,9 +30,7 @@ export const devicePhotoPicker: PhotoPicker = {
   async createUploadBody(photo) {
     const file = getDraftFile(photo);
     // React Native would report a missing file as a network failure.
-    if (!file.exists) {
-      throw new Error(`the draft photo ${file.uri} does not exist`);
-    }
+    if (!file.exists) throw new Error(`the draft photo ${file.uri} does not exist`);
     const body = new FormData();
     // React Native streams a part that has a `uri`; the DOM's FormData type does not describe it.
     body.append('file', { uri: file.uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);

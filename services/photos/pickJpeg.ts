@@ -1,4 +1,4 @@
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { PhotoSource, PickPhotoResult } from '../types';
@@ -29,9 +29,7 @@ async function renderImage(
 /** Measures the decoded image, because the picker's dimensions can be 0 or precede the EXIF rotation. */
 async function decodeWithinLongEdge(uri: string): Promise<ImageRef> {
   const image = await renderImage(uri);
-  if (Math.max(image.width, image.height) <= MAX_LONG_EDGE_PX) {
-    return image;
-  }
+  if (Math.max(image.width, image.height) <= MAX_LONG_EDGE_PX) return image;
   try {
     return await renderImage(
       image,
@@ -48,9 +46,7 @@ async function convertToJpeg(uri: string, store: JpegStore): Promise<string> {
   try {
     for (const quality of JPEG_QUALITIES) {
       const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      if ((await store.getByteCount(jpeg.uri)) <= MAX_PHOTO_BYTES) {
-        return await store.persist(jpeg.uri);
-      }
+      if ((await store.getByteCount(jpeg.uri)) <= MAX_PHOTO_BYTES) return await store.persist(jpeg.uri);
     }
     throw new Error(`the photo ${uri} exceeds ${MAX_PHOTO_BYTES} bytes at JPEG quality ${JPEG_QUALITIES.at(-1)}`);
   } finally {
@@ -60,9 +56,7 @@ async function convertToJpeg(uri: string, store: JpegStore): Promise<string> {
 
 /** The system's photo picker needs no permission; the camera does. */
 export async function pickJpeg(source: PhotoSource, store: JpegStore): Promise<PickPhotoResult> {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { type: 'denied' };
-  }
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return { type: 'denied' };
   const launchPicker = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
   return asset ? { type: 'picked', photo: { uri: await convertToJpeg(asset.uri, store) } } : { type: 'cancelled' };

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useRef } from 'react';
-import { formatTime, parseTime } from './pickerTime';
 import type { TimePickerProps } from '../types';
+import { formatTime, parseTime } from './pickerTime';
 
 /** Opens the dialog once. The library's component would reset it whenever `onChange` changes identity. */
 export function AndroidTimePicker(props: TimePickerProps): null {

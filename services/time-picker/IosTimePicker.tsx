@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { TimePickerProps } from '../types';
 import { formatTime, parseTime } from './pickerTime';
 import { TimePickerSheet } from './TimePickerSheet';
-import type { TimePickerProps } from '../types';
 
 export function IosTimePicker(props: TimePickerProps): ReactElement {
   const [date, setDate] = useState(() => parseTime(props.initialTime));

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import { AboutScreen } from '../AboutScreen';
-import { PrivacyNoticeScreen } from '../PrivacyNoticeScreen';
-import { CommunityRulesScreen } from '../CommunityRulesScreen';
 import { en } from '@/locales/en';
 import { ja } from '@/locales/ja';
 import { createUser } from '@/testing/fixtures';
 import { pressButton } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime } from '@/testing/runtime';
+import { AboutScreen } from '../AboutScreen';
+import { CommunityRulesScreen } from '../CommunityRulesScreen';
+import { PrivacyNoticeScreen } from '../PrivacyNoticeScreen';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 

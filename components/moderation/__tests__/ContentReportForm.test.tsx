@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '@/api/errors';
 import ContentReportRoute from '@/app/posts/[id]/report';
 import { createUser } from '@/testing/fixtures';
-import { fillField, pressButton, pressRadio, pressButtonRepeatedly } from '@/testing/queries';
+import { fillField, pressButton, pressButtonRepeatedly, pressRadio } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi, stubApiError } from '@/testing/runtime';
 

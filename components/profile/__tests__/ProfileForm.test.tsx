@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { EditProfileScreen } from '../EditProfileScreen';
 import { createFakeServices } from '@/testing/fakeServices';
 import { createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+import { EditProfileScreen } from '../EditProfileScreen';
 
 const PHOTO = { uri: 'file:///avatar.jpg' };
 

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { ProfileScreen } from '../ProfileScreen';
 import type { Runtime } from '@/context/createRuntime';
 import { createUser } from '@/testing/fixtures';
 import { pressButton, pressRadio } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+import { ProfileScreen } from '../ProfileScreen';
 
 const user = createUser();
 const COUNTS = { postCount: 48, hiddenPostCount: 2, blockedUserCount: 1, reportQueueCount: null };

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { BlockedMembersScreen } from '../BlockedMembersScreen';
-import { HiddenPostsScreen } from '../HiddenPostsScreen';
-import { MyPostsScreen } from '../MyPostsScreen';
 import { createPost, createUser, getMinutesAgo } from '@/testing/fixtures';
 import { pressButton } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+import { BlockedMembersScreen } from '../BlockedMembersScreen';
+import { HiddenPostsScreen } from '../HiddenPostsScreen';
+import { MyPostsScreen } from '../MyPostsScreen';
 
 const user = createUser();
 const ROUTES = { posts: MyPostsScreen, hidden: HiddenPostsScreen, blocked: BlockedMembersScreen };

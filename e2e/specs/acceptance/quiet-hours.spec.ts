@@ -1,5 +1,5 @@
 import { reportClosure } from '../../support/alerts';
-import { expect, type OpenPhone, test } from '../../support/fixtures';
+import { expect, test, type OpenPhone } from '../../support/fixtures';
 import type { ServerClient } from '../../support/serverClient';
 
 /** Sets quiet hours of 22:00–07:00 and follows Daikoku, both through the app. */
