@@ -34,7 +34,7 @@ export function usePhotoUpload(): PhotoUpload {
 
   return {
     uploadProgress,
-    async sendWithPhoto(photo, send) {
+    async sendWithPhoto(photo, sendRequest) {
       if (photo === null) return sendRequest(null);
       if (lastUpload.current?.uri === photo.uri) {
         try {
