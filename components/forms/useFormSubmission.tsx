@@ -36,6 +36,8 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   // A ref, because `onSaved` navigates before the next render.
   const isSaved = useRef(false);
+  // A double tap arrives before `isSubmitting` renders.
+  const isSubmittingRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
@@ -66,9 +68,15 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     onSaved();
   }
 
-  return {
-    submitForm: () => void form.handleSubmit(saveValues)(),
-    isSubmitting,
-    errorMessage: errors.root?.message,
-  };
+  async function submitUnlessPending(): Promise<void> {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(saveValues)();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return { submitForm: () => void submitUnlessPending(), isSubmitting, errorMessage: errors.root?.message };
 }
