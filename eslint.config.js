@@ -26,7 +26,7 @@ module.exports = defineConfig([
   globalIgnores(['server/', 'api/generated/', '**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [serverZone] }],
@@ -52,6 +52,7 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
           named: { import: true, types: 'types-last' },
         },

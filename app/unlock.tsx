@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { UnlockScreen } from '@/components/premium/UnlockScreen';
 
 export default function UnlockRoute(): ReactElement {

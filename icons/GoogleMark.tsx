@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
+
 import { googleColors } from '@/lib/colors';
 
 interface GoogleMarkProps {

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+
 import { getJapanDate, getWeekday, type CalendarDate } from './calendar';
 import { DAY_MS, HOUR_MS } from './time';
 

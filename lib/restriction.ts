@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+
 import { formatDateTime } from './time';
 
 /** A null `restrictedUntil` is a permanent restriction. */

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+
 import type { ColorScheme } from '@/lib/colors';
 import type { Coordinates } from '@/lib/distance';
 

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+
 import type { ServerEvents } from '@/api/createSocket';
 import type { Runtime } from '@/context/createRuntime';
 

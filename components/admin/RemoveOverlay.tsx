@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import { useModerationActions, type ContentReference } from '@/hooks/admin/useModerationActions';
+
 import { RemoveContentDialog } from './RemoveContentDialog';
 
 interface RemoveOverlayProps {

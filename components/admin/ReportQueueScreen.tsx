@@ -5,9 +5,9 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ContentSkeletons } from '@/components/lists/ContentSkeletons';
 import { QueryList } from '@/components/lists/QueryList';
-
 import { useReportQueue } from '@/hooks/admin/useReportQueue';
 import { useRestrictions } from '@/hooks/admin/useRestrictions';
+
 import { QueueCard } from './QueueCard';
 
 export function ReportQueueScreen(): ReactElement {

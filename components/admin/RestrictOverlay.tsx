@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import type { Author } from '@/api/generated';
 import { useModerationActions } from '@/hooks/admin/useModerationActions';
 import { useRestrictions } from '@/hooks/admin/useRestrictions';
+
 import { RestrictSheet } from './RestrictSheet';
 
 interface RestrictOverlayProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { QueryList } from '@/components/lists/QueryList';
-
 import { useRestrictions } from '@/hooks/admin/useRestrictions';
+
 import { RestrictionCard } from './RestrictionCard';
 
 export function RestrictionsScreen(): ReactElement {

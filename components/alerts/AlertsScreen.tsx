@@ -6,6 +6,7 @@ import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { useFollows } from '@/hooks/alerts/useFollows';
+
 import { AlertSettings } from './AlertSettings';
 
 export function AlertsScreen(): ReactElement {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
+
 import { useComposerStyles } from './composerStyles';
 import { SendButton } from './SendButton';
 

@@ -8,9 +8,9 @@ import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Text } from '@/components/common/Text';
 import { DraftPhoto } from '@/components/photos/DraftPhoto';
 import { usePhotoPicker } from '@/components/photos/usePhotoPicker';
+import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
 import { useComposer, type ComposerOptions } from '@/hooks/chat/useComposer';
 
-import { useIsRestricted } from '@/hooks/auth/useOwnRestriction';
 import { ComposerInput } from './ComposerInput';
 import { useComposerStyles } from './composerStyles';
 import { SendButton } from './SendButton';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useRestrictionMessage } from '@/hooks/auth/useOwnRestriction';
+
 import { Notice } from './Notice';
 
 /** Renders nothing unless the signed-in member is restricted. */

@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { useRuntime } from '@/context/RuntimeContext';
 import { AppLogo } from '@/icons/AppLogo';
 import { spacing } from '@/lib/theme';
+
 import { ContactCard } from './ContactCard';
 import { CreditsCard } from './CreditsCard';
 import { SectionCard } from './SectionCard';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+
 import { PremiumContent } from './PremiumContent';
 
 export function PremiumScreen(): ReactElement {

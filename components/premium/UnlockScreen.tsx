@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useIsPremium } from '@/hooks/premium/usePremium';
+
 import { PremiumContent } from './PremiumContent';
 
 interface UnlockScreenProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/common/Header';
 import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
+
 import { BlockedUserList } from './BlockedUserList';
 
 export function BlockedMembersScreen(): ReactElement {

@@ -6,6 +6,7 @@ import { MemberGate } from '@/components/common/MemberGate';
 import { Screen } from '@/components/common/Screen';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { useToast } from '@/hooks/common/useToast';
+
 import { ProfileForm } from './ProfileForm';
 
 export function EditProfileScreen(): ReactElement {

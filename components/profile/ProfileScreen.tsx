@@ -4,6 +4,7 @@ import { RestrictionNotice } from '@/components/common/RestrictionNotice';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { useUser } from '@/hooks/auth/useUser';
+
 import { AccountRows } from './AccountRows';
 import { GuestCard } from './GuestCard';
 import { MemberRows } from './MemberRows';

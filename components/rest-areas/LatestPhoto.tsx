@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import type { RestAreaPhoto } from '@/api/generated';
 import { MediaImage } from '@/components/common/MediaImage';
 import { Text } from '@/components/common/Text';

@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useRestAreaPhotos } from '@/hooks/rest-areas/useRestArea';
 import { radii } from '@/lib/theme';
+
 import { LatestPhoto } from './LatestPhoto';
 
 export const THUMBNAIL_SIZE = 58;

@@ -1,7 +1,7 @@
 import { createRestArea } from '@/testing/fixtures';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
-
 import { stubSocket } from '@/testing/socket';
+
 import { startServerSync } from '../serverSync';
 
 beforeEach(() => jest.useFakeTimers());

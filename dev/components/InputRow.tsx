@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
 import { Row, ROW_TEXT_STYLE, type RowIcon } from './Row';
 import { useSystemColors } from './useSystemColors';
 

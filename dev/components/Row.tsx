@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useSystemColors } from './useSystemColors';
 
 export type RowIcon = ComponentProps<typeof Ionicons>['name'];

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
+
 import { SCRIM_COLOR } from './useSystemColors';
 
 interface OpenSheet {

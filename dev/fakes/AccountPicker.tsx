@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
+
 import type { GoogleSignInResult } from '@/services/types';
+
 import { ActionRow } from '../components/ActionRow';
 import { InputRow } from '../components/InputRow';
 import { RowGroup } from '../components/RowGroup';
 import { SystemSheet } from '../components/SystemSheet';
+
 import { fakeSystemSettings } from './fakeSystemSettings';
 
 const TEST_ACCOUNTS = [

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { AD_COLORS, useSystemColors } from '../components/useSystemColors';
 import { useDevSettings } from '../devSettings';
+
 import { fakeSystemSettings } from './fakeSystemSettings';
 
 export function FakeBanner(): ReactElement | null {

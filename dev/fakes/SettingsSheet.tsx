@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+
 import { deviceSystemSettings } from '@/services/systemSettings';
+
 import { ActionRow } from '../components/ActionRow';
 import { RowGroup } from '../components/RowGroup';
 import { SwitchRow } from '../components/SwitchRow';

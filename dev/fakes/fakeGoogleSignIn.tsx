@@ -1,6 +1,7 @@
 import type { GoogleSignIn, GoogleSignInResult } from '@/services/types';
 
 import { presentSheet } from '../components/SheetHost';
+
 import { AccountPicker } from './AccountPicker';
 
 export const fakeGoogleSignIn: GoogleSignIn = {

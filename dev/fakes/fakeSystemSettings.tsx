@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { SystemSettings } from '@/services/types';
 
 import { presentSheet } from '../components/SheetHost';
+
 import { SettingsSheet } from './SettingsSheet';
 
 export const fakeSystemSettings: SystemSettings = {

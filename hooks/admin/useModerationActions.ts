@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Author, NewRestriction, ReportQueueItem } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useToast } from '@/hooks/common/useToast';
 
 export type ContentReference = Pick<ReportQueueItem, 'targetType' | 'targetId'>;

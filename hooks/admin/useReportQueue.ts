@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+
 import type { ReportQueueItem } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 import type { ListQuery } from '@/hooks/common/useListQuery';

@@ -1,6 +1,5 @@
 import type { RestAreaRecord } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useListQuery, type ListQuery } from '@/hooks/common/useListQuery';
 
 const QUERY_KEY = ['admin', 'rest-areas'];

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { Restriction } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
 import { useListQuery, type ListQuery } from '@/hooks/common/useListQuery';

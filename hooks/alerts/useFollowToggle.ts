@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { FollowUpdate, RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { useOpenSystemSettings } from '@/hooks/common/useOpenSystemSettings';
 import { useToast } from '@/hooks/common/useToast';
 import { useRestAreaLabels } from '@/hooks/rest-areas/useRestArea';
+
 import { useFollows } from './useFollows';
 
 interface FollowToggle {

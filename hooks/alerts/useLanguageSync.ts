@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+
 import { useRuntime } from '@/context/RuntimeContext';
 import { useUser } from '@/hooks/auth/useUser';
 import { useIsOnline } from '@/hooks/common/useConnection';

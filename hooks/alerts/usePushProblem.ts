@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useIsOffline } from '@/hooks/common/useConnection';
 import { useOpenSystemSettings } from '@/hooks/common/useOpenSystemSettings';
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+
 import { useNowSelector } from '@/hooks/common/useClock';
 import { formatRestriction } from '@/lib/restriction';
 import { getAgeMs } from '@/lib/time';
+
 import { useUser } from './useUser';
 
 /** Null unless the signed-in member is restricted now. */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
+
 import { useRuntime } from '@/context/RuntimeContext';
 
 /**

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+
 import { useRuntime } from '@/context/RuntimeContext';
+
 import { useRequireMember } from './useRequireMember';
 
 /** A rejected session turns the member into a guest on whichever screen they are, so they are told why. */

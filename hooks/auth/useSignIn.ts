@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
-import type { GoogleSignInResult } from '@/services/types';
-import { resolveLanguage } from '@/stores/settingsStore';
-
 import { useErrorMessage } from '@/hooks/common/useErrorMessage';
 import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
+import type { GoogleSignInResult } from '@/services/types';
+import { resolveLanguage } from '@/stores/settingsStore';
 
 type SignInOutcome = 'newMember' | 'returningMember' | 'cancelled' | 'refused';
 

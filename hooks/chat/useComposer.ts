@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
-import { countCharacters, type TextLimits } from '@/lib/text';
-import type { LocalPhoto } from '@/services/types';
-import type { Draft, DraftKey } from '@/stores/draftStore';
-
 import { useIsOnline } from '@/hooks/common/useConnection';
 import { useDraft } from '@/hooks/common/useDraft';
 import { useErrorMessage } from '@/hooks/common/useErrorMessage';
 import { usePhotoUpload } from '@/hooks/photos/usePhotoUpload';
+import { countCharacters, type TextLimits } from '@/lib/text';
+import type { LocalPhoto } from '@/services/types';
+import type { Draft, DraftKey } from '@/stores/draftStore';
 
 export interface OutgoingMessage {
   text: string;

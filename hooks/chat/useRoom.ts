@@ -5,7 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { NetworkError } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useIsOffline } from '@/hooks/common/useConnection';
 import { useIsPostShown } from '@/hooks/posts/usePost';
 

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import type { Comment, ContentFilters, Post } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useUser } from '@/hooks/auth/useUser';
 import type { OutgoingMessage } from '@/hooks/chat/useComposer';
 import { useToast } from '@/hooks/common/useToast';

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Author } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useToast } from '@/hooks/common/useToast';
 
 /** A failure is shown in a toast. */

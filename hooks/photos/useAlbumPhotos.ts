@@ -3,11 +3,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Post, RestAreaPhoto } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { isPostFiltered } from '@/stores/filterStore';
-import { getPosts } from '@/stores/postStore';
-
 import { useIsPostShown } from '@/hooks/posts/usePost';
 import { useRestArea } from '@/hooks/rest-areas/useRestArea';
+import { isPostFiltered } from '@/stores/filterStore';
+import { getPosts } from '@/stores/postStore';
 
 /** The photos that the viewer pages through: a rest area's latest ones, or those in its chat. */
 export interface PhotoAlbum {

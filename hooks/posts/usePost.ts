@@ -5,10 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Post } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useUser } from '@/hooks/auth/useUser';
 import { isPostFiltered } from '@/stores/filterStore';
 import { canViewPost, getLikeState, type LikeState } from '@/stores/postStore';
-
-import { useUser } from '@/hooks/auth/useUser';
 
 /** The stored copy of a post. Only a change to that post causes a re-render. */
 export function usePost(postId: string): Post | undefined {

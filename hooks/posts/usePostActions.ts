@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Post } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { getLikeState } from '@/stores/postStore';
-
 import { useToast } from '@/hooks/common/useToast';
+import { getLikeState } from '@/stores/postStore';
 
 /** A failure is shown in a toast, except that `editPost` rejects so that its form can show it. */
 interface PostActions {

@@ -1,7 +1,7 @@
+import { useNowSelector } from '@/hooks/common/useClock';
 import { parseLevel, type Level } from '@/lib/predictions';
 import { getJapanHour } from '@/lib/time';
 
-import { useNowSelector } from '@/hooks/common/useClock';
 import { useForecast } from './useForecast';
 
 /** The estimate for this hour. Null while it loads, and for an hour without data. */

@@ -2,11 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { ClosureHistory, Prediction } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { getJapanDate, type CalendarDate } from '@/lib/calendar';
-import { MINUTE_MS, SECOND_MS } from '@/lib/time';
-
 import { useNowSelector } from '@/hooks/common/useClock';
 import { useIsPremium } from '@/hooks/premium/usePremium';
+import { getJapanDate, type CalendarDate } from '@/lib/calendar';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 
 const STALE_TIME_MS = 10 * MINUTE_MS;
 

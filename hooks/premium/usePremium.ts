@@ -1,11 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useRuntime } from '@/context/RuntimeContext';
-import { hasPremium } from '@/lib/premium';
-import type { SubscriptionOffer } from '@/services/types';
-
 import { useUser } from '@/hooks/auth/useUser';
 import { useNowSelector } from '@/hooks/common/useClock';
+import { hasPremium } from '@/lib/premium';
+import type { SubscriptionOffer } from '@/services/types';
 
 /** Turns false when a pass runs out, without a request. */
 export function useIsPremium(): boolean {

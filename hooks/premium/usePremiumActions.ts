@@ -3,15 +3,14 @@ import { useStore } from 'zustand';
 
 import type { User } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { getRemainingMs } from '@/lib/premium';
-import { formatDuration } from '@/lib/time';
-import { isClaimRefusal, type PremiumClaim } from '@/stores/purchaseStore';
-import type { Toast } from '@/stores/toastStore';
-
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { useUser } from '@/hooks/auth/useUser';
 import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
 import { useToast } from '@/hooks/common/useToast';
+import { getRemainingMs } from '@/lib/premium';
+import { formatDuration } from '@/lib/time';
+import { isClaimRefusal, type PremiumClaim } from '@/stores/purchaseStore';
+import type { Toast } from '@/stores/toastStore';
 
 export type PremiumAction = 'subscribe' | 'restore' | 'watchAd' | 'confirm';
 

@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/context/RuntimeContext';
+import { useIsOnline } from '@/hooks/common/useConnection';
+import { useToast } from '@/hooks/common/useToast';
 import { SECOND_MS } from '@/lib/time';
 import { isClaimRefusal } from '@/stores/purchaseStore';
 
-import { useIsOnline } from '@/hooks/common/useConnection';
-import { useToast } from '@/hooks/common/useToast';
 import { useIsPremium } from './usePremium';
 
 /** A claim can also fail while the socket stays connected, as when the store's verification is down. */

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useToast } from '@/hooks/common/useToast';
 
 interface AccountActions {

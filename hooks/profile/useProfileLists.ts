@@ -3,7 +3,6 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { Author, Post, ProfileCounts } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useListQuery, type ListQuery } from '@/hooks/common/useListQuery';
 
 /** Undefined while loading and after a failure; the rows work without their counts. */

@@ -1,5 +1,4 @@
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { usePhotoUpload } from '@/hooks/photos/usePhotoUpload';
 
 export interface ProfileValues {

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useToast } from '@/hooks/common/useToast';
 
 /** Pull to refresh: reloads the list and the screen's other data, and retries a lost connection at once. */

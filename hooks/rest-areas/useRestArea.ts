@@ -4,10 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { RestArea, RestAreaPhoto } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useNowSelector } from '@/hooks/common/useClock';
 import { getSourceAgeMinutes, isStatusExpired } from '@/lib/status';
 import { isPostFiltered } from '@/stores/filterStore';
-
-import { useNowSelector } from '@/hooks/common/useClock';
 
 /** Undefined before the list has loaded, and for an unknown or inactive id. */
 export function useRestArea(restAreaId: string): RestArea | undefined {

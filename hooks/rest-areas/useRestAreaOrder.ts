@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useSetting } from '@/hooks/common/useSetting';
 import type { Coordinates } from '@/lib/distance';
 import { sortByDistance, sortByFeaturedOrder, sortByName, type SortMode } from '@/lib/restAreaOrder';
 import { MINUTE_MS } from '@/lib/time';
 import type { LocationResult } from '@/services/types';
-
-import { useSetting } from '@/hooks/common/useSetting';
 
 const LOCATION_QUERY_KEY = ['location'];
 const LOCATION_REFRESH_INTERVAL_MS = MINUTE_MS;

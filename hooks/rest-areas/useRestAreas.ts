@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { NetworkError } from '@/api/errors';
 import type { RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-
 import { useIsOffline } from '@/hooks/common/useConnection';
 
 type RestAreasState =

@@ -3,12 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import type { StatusReport } from '@/api/generated';
-import { getReportValue, type ReportValue } from '@/lib/status';
-
 import { useRequireMember } from '@/hooks/auth/useRequireMember';
 import { useToast } from '@/hooks/common/useToast';
 import { usePostStatus } from '@/hooks/status-report/usePostStatus';
 import { useReportCooldown } from '@/hooks/status-report/useReportCooldown';
+import { getReportValue, type ReportValue } from '@/lib/status';
 
 interface StatusConfirmation {
   /** The remaining wait after the member's own report, such as "9 min", or null when there is none. */

@@ -3,12 +3,11 @@ import { useStore } from 'zustand';
 
 import type { Post, RestArea } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useNowSelector } from '@/hooks/common/useClock';
+import { useIsPostShown } from '@/hooks/posts/usePost';
 import { getReportValue, getSupportedStatus, STATUS_WINDOW_MS } from '@/lib/status';
 import { getAgeMs } from '@/lib/time';
 import { getPosts } from '@/stores/postStore';
-
-import { useNowSelector } from '@/hooks/common/useClock';
-import { useIsPostShown } from '@/hooks/posts/usePost';
 
 /** A note that disagrees with the status is out of date, unless its report is the newest one. */
 function isStatusExplanation(post: Post, { status, lastReportAt }: RestArea): boolean {

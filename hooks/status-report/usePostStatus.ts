@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/errors';
 import type { NewPost } from '@/api/generated';
 import { useRuntime } from '@/context/RuntimeContext';
-import { getReportFields, REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
-import { formatDuration, SECOND_MS } from '@/lib/time';
-
 import { useErrorMessage } from '@/hooks/common/useErrorMessage';
 import { useToast } from '@/hooks/common/useToast';
+import { getReportFields, REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
+import { formatDuration, SECOND_MS } from '@/lib/time';
 
 interface StatusPoster {
   postStatus: (value: ReportValue, fields: Pick<NewPost, 'idempotencyKey' | 'text' | 'photoUrl'>) => Promise<void>;

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeContext';
-import { formatDuration } from '@/lib/time';
-
 import { useNowSelector } from '@/hooks/common/useClock';
+import { formatDuration } from '@/lib/time';
 
 /** The remaining wait after the member's own report, such as "9 min", or null when there is none. */
 export function useReportCooldown(restAreaId: string): string | null {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/api/errors';
 import { useRuntime } from '@/context/RuntimeContext';
-import { REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
-import { getTextError, TEXT_LIMITS } from '@/lib/text';
-import type { Draft, DraftContent } from '@/stores/draftStore';
-
 import { useDraft } from '@/hooks/common/useDraft';
 import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import { usePhotoUpload } from '@/hooks/photos/usePhotoUpload';
+import { REPORT_INTERVAL_MS, type ReportValue } from '@/lib/status';
+import { getTextError, TEXT_LIMITS } from '@/lib/text';
+import type { Draft, DraftContent } from '@/stores/draftStore';
+
 import { usePostStatus } from './usePostStatus';
 import { useReportCooldown } from './useReportCooldown';
 

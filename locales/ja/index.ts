@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import type { JapaneseCatalog } from '../types';
+
 import { admin } from './admin';
 import { alerts } from './alerts';
 import { auth } from './auth';

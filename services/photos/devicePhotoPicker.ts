@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { LocalPhoto, PhotoPicker } from '../types';
+
 import { pickJpeg, type JpegStore } from './pickJpeg';
 
 // The system may empty the cache directory at any time, and a draft has to keep its photo.

@@ -1,6 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useRef } from 'react';
+
 import type { TimePickerProps } from '../types';
+
 import { formatTime, parseTime } from './pickerTime';
 
 /** Opens the dialog once. The library's component would reset it whenever `onChange` changes identity. */

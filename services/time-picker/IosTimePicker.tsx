@@ -1,6 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
+
 import type { TimePickerProps } from '../types';
+
 import { formatTime, parseTime } from './pickerTime';
 import { TimePickerSheet } from './TimePickerSheet';
 

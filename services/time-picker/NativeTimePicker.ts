@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 import { AndroidTimePicker } from './AndroidTimePicker';
 import { IosTimePicker } from './IosTimePicker';
 

@@ -1,5 +1,6 @@
 /** @jest-environment node */
 import { createServer } from 'node:http';
+
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { Server } from 'socket.io';

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+
 import { ContentReportScreen } from '@/components/moderation/ContentReportScreen';
 
 export default function ContentReportRoute(): ReactElement {

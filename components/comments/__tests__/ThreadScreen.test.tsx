@@ -6,8 +6,8 @@ import { createPage, getTimestamp } from '@/testing/chatFixtures';
 import { createPost, createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime, stubApi } from '@/testing/runtime';
-
 import { stubSocket } from '@/testing/socket';
+
 import { ThreadScreen } from '../ThreadScreen';
 
 const user = createUser();

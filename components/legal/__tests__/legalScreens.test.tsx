@@ -6,6 +6,7 @@ import { ja } from '@/locales/ja';
 import { createUser } from '@/testing/fixtures';
 import { pressButton } from '@/testing/queries';
 import { createTestRuntime, renderWithRuntime } from '@/testing/runtime';
+
 import { AboutScreen } from '../AboutScreen';
 import { CommunityRulesScreen } from '../CommunityRulesScreen';
 import { PrivacyNoticeScreen } from '../PrivacyNoticeScreen';

@@ -5,6 +5,7 @@ import { createUser } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+
 import { EditProfileScreen } from '../EditProfileScreen';
 
 const PHOTO = { uri: 'file:///avatar.jpg' };

@@ -6,6 +6,7 @@ import { createUser } from '@/testing/fixtures';
 import { pressButton, pressRadio } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+
 import { ProfileScreen } from '../ProfileScreen';
 
 const user = createUser();

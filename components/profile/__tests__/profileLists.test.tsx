@@ -4,6 +4,7 @@ import { createPost, createUser, getMinutesAgo } from '@/testing/fixtures';
 import { pressButton } from '@/testing/queries';
 import { renderRoute } from '@/testing/router';
 import { createTestRuntime, stubApi } from '@/testing/runtime';
+
 import { BlockedMembersScreen } from '../BlockedMembersScreen';
 import { HiddenPostsScreen } from '../HiddenPostsScreen';
 import { MyPostsScreen } from '../MyPostsScreen';
