@@ -35,6 +35,9 @@ export function updateProfile(services: Services, member: Viewer, update: Profil
     const user = await lockMember(tx, member.userId);
     const { nickname = user.nickname, language = user.language, avatarUrl } = update;
 
+    // A nickname is shown on the member's posts, so changing it publishes text.
+    if (nickname !== user.nickname) assertNotRestricted(user, now);
+
     let { avatarId } = user;
     if (avatarUrl === null) {
       avatarId = null;

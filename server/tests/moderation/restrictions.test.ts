@@ -108,6 +108,12 @@ describe('a restriction', () => {
     expect(await member.patch('/me', { avatarUrl })).toMatchObject({ status: 403, body: { code: 'RESTRICTED' } });
   });
 
+  it('prevents a new nickname', async ({ member, admin }) => {
+    await restrictMember(admin, member);
+
+    expect(await member.patch('/me', { nickname: 'Aki' })).toMatchObject({ status: 403, body: { code: 'RESTRICTED' } });
+  });
+
   it('cannot target an administrator', async ({ server, admin }) => {
     const response = await admin.put(`/admin/users/${(await server.createAdmin()).id}/restriction`, {
       durationDays: 1,
