@@ -41,3 +41,10 @@ export function subscribeToUserId(sessionStore: SessionStore, listener: (userId:
     if (state.user?.id !== previousState.user?.id) listener(state.user?.id ?? null);
   });
 }
+
+/** Resumes what the member was doing as a guest, at most once. */
+export function runPendingAction(sessionStore: SessionStore): void {
+  const { user, pendingAction } = sessionStore.getState();
+  sessionStore.setState({ pendingAction: null });
+  if (user !== null) pendingAction?.();
+}

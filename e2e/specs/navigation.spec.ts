@@ -72,3 +72,18 @@ test('Back leads to the list from every screen that a link opens', async ({ serv
     await expect(page, `Back from ${path}`).toHaveURL('/');
   }
 });
+
+test('discarding an edited nickname in Profile setup still resumes the guest’s action', async ({ openPhone }) => {
+  const { page, pressSheetButton } = await openPhone({ path: '/rest-areas/daikoku' });
+  await page.getByRole('button', { name: 'Report status' }).click();
+  await page.getByRole('button', { name: 'Sign in with Google' }).click();
+  await pressSheetButton('Mio');
+  await page.getByLabel('Nickname').fill('みお');
+
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('button', { name: 'Post report' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/rest-areas/daikoku');
+});

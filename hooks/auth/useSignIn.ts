@@ -7,6 +7,7 @@ import { useErrorMessage } from '@/hooks/common/useErrorMessage';
 import { useExclusiveMutation } from '@/hooks/common/useExclusiveMutation';
 import { useNavigateBack } from '@/hooks/common/useNavigateBack';
 import type { GoogleSignInResult } from '@/services/types';
+import { runPendingAction } from '@/stores/sessionStore';
 import { resolveLanguage } from '@/stores/settingsStore';
 
 type SignInOutcome = 'newMember' | 'returningMember' | 'cancelled' | 'refused';
@@ -18,23 +19,11 @@ interface SignInFlow {
   signIn: () => void;
 }
 
-/** Leaves the sign-in screens, and resumes what the guest was doing. */
-export function useFinishSignIn(): () => void {
-  const { sessionStore } = useRuntime();
-  const navigateBack = useNavigateBack();
-  return () => {
-    const { pendingAction } = sessionStore.getState();
-    sessionStore.setState({ pendingAction: null });
-    navigateBack();
-    pendingAction?.();
-  };
-}
-
 export function useSignIn(): SignInFlow {
   const { t } = useTranslation();
-  const { services, sessionActions, settingsStore } = useRuntime();
+  const { services, sessionActions, sessionStore, settingsStore } = useRuntime();
   const getErrorMessage = useErrorMessage();
-  const finishSignIn = useFinishSignIn();
+  const navigateBack = useNavigateBack();
 
   async function requestIdToken(): Promise<GoogleSignInResult> {
     try {
@@ -55,7 +44,10 @@ export function useSignIn(): SignInFlow {
 
   function handleOutcome(result: SignInOutcome): void {
     if (result === 'newMember') router.replace('/profile-setup');
-    if (result === 'returningMember') finishSignIn();
+    if (result === 'returningMember') {
+      navigateBack();
+      runPendingAction(sessionStore);
+    }
   }
 
   function getFailureMessage(): string | null {
