@@ -23,14 +23,14 @@ export function createConnectionStore(socket: AppSocket, onSessionRejected: () =
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<ConnectionState>()((set, get) => {
-    function disconnect(): void {
+    function closeSocket(): void {
       clearTimeout(retryTimer);
       socket.disconnect();
     }
 
     function reconnect(): void {
       if (get().status === 'online') set({ status: 'connecting' });
-      disconnect();
+      closeSocket();
       socket.connect();
     }
 
@@ -78,7 +78,7 @@ export function createConnectionStore(socket: AppSocket, onSessionRejected: () =
         return () => {
           unsubscribeFromNetwork();
           appStateSubscription.remove();
-          disconnect();
+          closeSocket();
         };
       },
     };

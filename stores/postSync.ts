@@ -1,15 +1,14 @@
 import type { AppSocket } from '@/api/createSocket';
 import { emitWithAck } from '@/api/emitWithAck';
 import { hasErrorCode } from '@/api/errors';
-import type { AiteruApi, ListPostsData, Post, PostPage, User } from '@/api/generated';
+import type { AiteruApi, Post, User } from '@/api/generated';
 import type { Unsubscribe } from '@/services/types';
 
-import { canViewPost, EMPTY_POST_DATA, getPosts, type PostStore } from './postStore';
+import { canViewPost, EMPTY_POST_DATA, type PostStore } from './postStore';
+import { createRoomLoader } from './roomLoader';
 
-/** A room that is further behind than this is reloaded instead. */
-const MAX_SYNC_PAGE_COUNT = 5;
 const SYNC_RETRY_DELAY_MS = 4000;
-/** A server fault makes every phone sync at once, so the rooms that nobody is waiting for are spread over this time. */
+/** A server fault makes every phone sync at once, so the syncs of closed rooms are spread over this time. */
 const MAX_CACHE_REFRESH_DELAY_MS = 30_000;
 
 interface PostSyncOptions {
@@ -49,7 +48,8 @@ export interface PostSync {
 /** Keeps `postStore` equal to the server. It imports nothing from React Native, so it also runs under Node. */
 export function createPostSync(options: PostSyncOptions): PostSync {
   const { api, socket, postStore, getUser, getRestAreaIds, onPostReceived, onAckTimeout, runInBackground } = options;
-  const { mergePosts, replaceRoom, prependPage, setNextSince, setSyncError } = postStore.getState();
+  const { mergePosts, setNextSince, setSyncError } = postStore.getState();
+  const roomLoader = createRoomLoader({ api, postStore, isSubscribed, onPostReceived });
   const subscriptions = new Set<RoomSubscription>();
   const roomQueues = new Map<string, Promise<unknown>>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -65,50 +65,12 @@ export function createPostSync(options: PostSyncOptions): PostSync {
     return getSubscriptions(restAreaId).length > 0;
   }
 
-  function getOldestCreatedAt(restAreaId: string): string | undefined {
-    const state = postStore.getState();
-    return getPosts(state, state.rooms[restAreaId]?.postIds.slice(0, 1) ?? [])[0]?.createdAt;
-  }
-
   /** The tasks of one room run in sequence, so that each starts from the result of the previous one. */
   function enqueueTask(restAreaId: string, task: (signal: AbortSignal) => Promise<void>): Promise<void> {
     const { signal } = abortController;
     const result = Promise.allSettled([roomQueues.get(restAreaId)]).then(() => task(signal));
     roomQueues.set(restAreaId, result);
     return result;
-  }
-
-  /** Rejects once `signal` is aborted. */
-  async function fetchPage(restAreaId: string, query: ListPostsData['query'], signal: AbortSignal): Promise<PostPage> {
-    const { data: page } = await api.listPosts({ path: { id: restAreaId }, query, signal });
-    page.posts.forEach(onPostReceived);
-    return page;
-  }
-
-  /** Loads the newest page, and further pages back to `oldestCreatedAt` so that a reader keeps their position. */
-  async function reloadRoom(restAreaId: string, signal: AbortSignal, oldestCreatedAt?: string): Promise<void> {
-    let page = await fetchPage(restAreaId, {}, signal);
-    for (let pageCount = 1; page.hasMore && pageCount < MAX_SYNC_PAGE_COUNT; pageCount++) {
-      const before = page.posts[0]?.createdAt;
-      if (before === undefined || oldestCreatedAt === undefined || before <= oldestCreatedAt) break;
-      const olderPage = await fetchPage(restAreaId, { before }, signal);
-      page = { ...olderPage, posts: [...olderPage.posts, ...page.posts], nextSince: page.nextSince };
-    }
-    replaceRoom(restAreaId, page);
-  }
-
-  async function fetchChanges(restAreaId: string, signal: AbortSignal): Promise<void> {
-    for (let pageCount = 0; pageCount < MAX_SYNC_PAGE_COUNT; pageCount++) {
-      const since = postStore.getState().rooms[restAreaId]?.nextSince;
-      if (!since) {
-        return reloadRoom(restAreaId, signal, isSubscribed(restAreaId) ? getOldestCreatedAt(restAreaId) : undefined);
-      }
-      const page = await fetchPage(restAreaId, { since }, signal);
-      mergePosts(page.posts);
-      setNextSince(restAreaId, page.nextSince);
-      if (!page.hasMore) return;
-    }
-    return reloadRoom(restAreaId, signal);
   }
 
   function emitRoomEvent(event: 'room:join' | 'room:leave', restAreaId: string): Promise<unknown> {
@@ -132,7 +94,7 @@ export function createPostSync(options: PostSyncOptions): PostSync {
         // Joining first leaves no interval that neither the fetch nor the events cover.
         if (isSubscribed(restAreaId)) await emitRoomEvent('room:join', restAreaId);
         getSubscriptions(restAreaId).forEach(({ onJoined }) => onJoined?.());
-        await fetchChanges(restAreaId, signal);
+        await roomLoader.fetchChanges(restAreaId, signal);
         setSyncError(restAreaId, null);
       } catch (error) {
         if (signal.aborted) return;
@@ -240,12 +202,7 @@ export function createPostSync(options: PostSyncOptions): PostSync {
       await syncAllRooms();
     },
 
-    loadOlderPosts: (restAreaId) =>
-      enqueueTask(restAreaId, async (signal) => {
-        const before = getOldestCreatedAt(restAreaId);
-        if (before === undefined || !postStore.getState().rooms[restAreaId]?.hasOlder) return;
-        prependPage(restAreaId, await fetchPage(restAreaId, { before }, signal));
-      }),
+    loadOlderPosts: (restAreaId) => enqueueTask(restAreaId, (signal) => roomLoader.fetchOlderPage(restAreaId, signal)),
 
     clearPosts() {
       abortController.abort();

@@ -18,8 +18,8 @@ export function presentSheet<Result>(
   renderSheet: (close: (result: Result) => void) => ReactElement,
 ): Promise<Result> {
   return new Promise((resolve) => {
-    const sheet: OpenSheet = { element: renderSheet(close), dismiss: () => close(dismissResult) };
-    function close(result: Result): void {
+    const sheet: OpenSheet = { element: renderSheet(closeSheet), dismiss: () => closeSheet(dismissResult) };
+    function closeSheet(result: Result): void {
       useSheetStack.setState((sheets) => sheets.filter((openSheet) => openSheet !== sheet), true);
       resolve(result);
     }
