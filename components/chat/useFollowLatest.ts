@@ -34,17 +34,17 @@ export function useFollowLatest(listRef: RefObject<FlashListRef<string> | null>,
     setLastSeenPostId(null);
   }
 
-  function handleResize(): void {
+  function scrollToEndIfFollowing(): void {
     if (isFollowing.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   return {
     newPostCount: lastSeenPostId === null ? null : countPostsAfter(postIds, lastSeenPostId),
-    handleResize,
+    handleResize: scrollToEndIfFollowing,
 
     scrollToLatest() {
       startFollowing();
-      handleResize();
+      scrollToEndIfFollowing();
     },
 
     handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -55,6 +55,9 @@ export function useFollowLatest(listRef: RefObject<FlashListRef<string> | null>,
       } else if (isScrollingUp && isFollowing.current) {
         isFollowing.current = false;
         setLastSeenPostId(postIds.at(-1) ?? null);
+      } else {
+        // FlashList corrects the offset as it measures rows, so a jump to the end can stop above it.
+        scrollToEndIfFollowing();
       }
     },
   };
