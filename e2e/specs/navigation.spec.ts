@@ -87,3 +87,14 @@ test('discarding an edited nickname in Profile setup still resumes the guest’s
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page).toHaveURL('/rest-areas/daikoku');
 });
+
+test('a returning member goes from Sign in straight to the report form', async ({ server, openPhone }) => {
+  await server.signIn('kenta');
+  const { page, pressSheetButton } = await openPhone({ path: '/rest-areas/daikoku' });
+
+  await page.getByRole('button', { name: 'Report status' }).click();
+  await page.getByRole('button', { name: 'Sign in with Google' }).click();
+  await pressSheetButton('Kenta');
+
+  await expect(page.getByRole('button', { name: 'Post report' })).toBeVisible();
+});
