@@ -11,7 +11,7 @@ import type { Services } from '../services.js';
 import type { ContentEvent } from './events.js';
 import { getRestAreaRoom, type SocketServer } from './socket-server.js';
 
-/** Within this period, the minor changes of one post or rest area make one broadcast. */
+/** The shortest interval between two broadcasts of minor changes to one post or rest area. */
 const COALESCING_PERIOD_MS = SECOND_MS;
 
 interface Broadcaster {
